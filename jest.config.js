@@ -1,0 +1,87 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const LOGIC_DIRECTORIES = ['utils', 'constants', 'publisher', 'dev', 'services/database'];
+const APP_DIRECTORIES = ['app', 'components', 'context', 'hooks', 'plugins', 'services/device'];
+
+/** Packages that publish only ES modules, which Jest must transform to CommonJS. */
+const ES_MODULE_PACKAGES = [
+  '@maplibre',
+  '@mapbox',
+  '@tmcw',
+  'd3-.*',
+  'flatbush',
+  'flatqueue',
+  'geojson-vt',
+  'internmap',
+  'kdbush',
+  'pbf',
+  'quick-lru',
+  'quickselect',
+  'rbush',
+  'robust-predicates',
+  'tinyqueue',
+].join('|');
+
+const getUnitTestPatterns = (directories) =>
+  directories.map((directory) => `<rootDir>/${directory}/**/__tests__/**/*.test.{js,ts,tsx}`);
+
+const common = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/generated', '<rootDir>/dist'],
+};
+
+const nodeProject = {
+  ...common,
+  testEnvironment: 'node',
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
+};
+
+const logicProject = {
+  ...nodeProject,
+  displayName: 'logic',
+  testMatch: [
+    ...getUnitTestPatterns(LOGIC_DIRECTORIES),
+    '<rootDir>/test/{faults,upgrade}/*.test.ts',
+  ],
+};
+
+const referenceProject = {
+  ...nodeProject,
+  displayName: 'reference',
+  testMatch: ['<rootDir>/test/reference/*.test.ts'],
+};
+
+const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+const appProject = {
+  ...common,
+  displayName: 'app',
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpAppTests.ts'],
+  testMatch: [...getUnitTestPatterns(APP_DIRECTORIES), '<rootDir>/test/acceptance/*.test.{ts,tsx}'],
+  transformIgnorePatterns: [
+    expoIgnorePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|@gorhom|`),
+    ...otherIgnorePatterns,
+  ],
+};
+
+module.exports = {
+  // A cold run spends most of this time transforming React Native.
+  testTimeout: 120_000,
+  projects: process.env.REFERENCE_DIRECTORY ? [referenceProject] : [logicProject, appProject],
+};
