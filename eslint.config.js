@@ -26,8 +26,8 @@ const uiImports = {
 };
 const deviceApiImports = {
   name: 'react-native',
-  importNames: ['Alert', 'AppState', 'Linking', 'Share', 'Vibration'],
-  message: 'Use the interface in services, or ConfirmDialog in place of Alert.',
+  importNames: ['Alert', 'AppState', 'BackHandler', 'Linking', 'Share', 'Vibration'],
+  message: 'Use the interface in services, or Dialog in place of Alert.',
 };
 
 const restrictImports = (options) => ({ 'no-restricted-imports': ['error', options] });

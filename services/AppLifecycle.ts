@@ -7,4 +7,6 @@ export interface AppLifecycle {
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
   openSystemSettings(): Promise<void>;
+  /** Android's back button calls the newest `handler`, and does not navigate, until unsubscribed. */
+  interceptBackButton(handler: () => void): Unsubscribe;
 }

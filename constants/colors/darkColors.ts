@@ -1,0 +1,27 @@
+import type { ThemeColors } from './types';
+
+export const DARK_COLORS: ThemeColors = {
+  background: '#131211',
+  surface: '#211f1c',
+  floating: '#131211',
+  separator: '#33302b',
+  text: '#f5f2ed',
+  secondaryText: '#b3aca2',
+  accent: '#f08a52',
+  onAccent: '#1b1917',
+  accentSurface: '#3a2316',
+  success: '#7fd6a2',
+  onSuccess: '#1b1917',
+  successSurface: '#173324',
+  danger: '#ff9b92',
+  onDanger: '#1b1917',
+  dangerSurface: '#3f1a17',
+  walker: '#1a73e8',
+  route: '#ff6fa3',
+  inverse: '#33302b',
+  onInverse: '#f5f2ed',
+  scrim: 'rgba(0, 0, 0, 0.62)',
+  imageScrim: 'rgba(19, 18, 17, 0.72)',
+  onImage: '#ffffff',
+  shadow: 'rgba(0, 0, 0, 0.55)',
+};

@@ -1,0 +1,27 @@
+import type { ThemeColors } from './types';
+
+export const LIGHT_COLORS: ThemeColors = {
+  background: '#ffffff',
+  surface: '#f5f2ed',
+  floating: '#ffffff',
+  separator: '#e7e2da',
+  text: '#1b1917',
+  secondaryText: '#625c55',
+  accent: '#b4491a',
+  onAccent: '#ffffff',
+  accentSurface: '#fbeadf',
+  success: '#1f6b43',
+  onSuccess: '#ffffff',
+  successSurface: '#e1f2e7',
+  danger: '#b3261e',
+  onDanger: '#ffffff',
+  dangerSurface: '#fce8e6',
+  walker: '#1a73e8',
+  route: '#c2185b',
+  inverse: '#1b1917',
+  onInverse: '#ffffff',
+  scrim: 'rgba(19, 18, 17, 0.45)',
+  imageScrim: 'rgba(19, 18, 17, 0.72)',
+  onImage: '#ffffff',
+  shadow: 'rgba(27, 25, 23, 0.2)',
+};
