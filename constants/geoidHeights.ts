@@ -1,3 +1,5 @@
+// Rounded from the OSGM15 geoid model. © Ordnance Survey and the Ministry of Defence.
+
 /** Metres from the WGS84 ellipsoid up to the geoid. Rows run north and columns east, 1° apart. */
 export const GEOID_HEIGHTS_M: readonly (readonly number[])[] = [
   [55, 55, 53, 53, 52, 50, 48, 46, 44, 44, 44],

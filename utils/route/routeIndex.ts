@@ -14,8 +14,6 @@ import { createPolyline, findLocalMinima, findNearestProjection, type Polyline }
 
 export interface RouteIndex {
   lengthM: number;
-  /** The distance along the route at which each route line ends. */
-  lineEndsM: number[];
   /** Consecutive vertices are distinct. */
   vertices: LatLon[];
   /** The haversine distance along the route to each vertex. */
@@ -43,7 +41,6 @@ const MAX_TURN_WITHIN_PASS_DEG = 90;
 export function createRouteIndex(routeLines: Pick<RouteLine, 'coords'>[]): RouteIndex {
   const vertices: LatLon[] = [];
   const distancesAlongM: number[] = [];
-  const lineEndsM: number[] = [];
   let lengthM = 0;
   let latSum = 0;
   for (const { coords } of routeLines) {
@@ -58,7 +55,6 @@ export function createRouteIndex(routeLines: Pick<RouteLine, 'coords'>[]): Route
       distancesAlongM.push(lengthM);
       latSum += vertex.lat;
     }
-    lineEndsM.push(lengthM);
   }
   if (vertices.length < 2) {
     throw new RangeError(`routeLines must have 2 distinct positions, but has ${vertices.length}`);
@@ -69,7 +65,7 @@ export function createRouteIndex(routeLines: Pick<RouteLine, 'coords'>[]): Route
     vertices.map(({ lon }) => lon * metresPerDegreeOfLongitude),
     vertices.map(({ lat }) => lat * METRES_PER_DEGREE_OF_LATITUDE),
   );
-  return { lengthM, lineEndsM, vertices, distancesAlongM, metresPerDegreeOfLongitude, polyline };
+  return { lengthM, vertices, distancesAlongM, metresPerDegreeOfLongitude, polyline };
 }
 
 export function findNearestRoutePoint(index: RouteIndex, position: LatLon): RouteMatch {
@@ -82,7 +78,7 @@ export function findNearestRoutePoint(index: RouteIndex, position: LatLon): Rout
 }
 
 /** Returns each point within `radiusM` that is nearer than the route on either side of it. */
-export function findLocallyNearestPoints(
+function findLocallyNearestPoints(
   index: RouteIndex,
   position: LatLon,
   radiusM: number,

@@ -1,0 +1,27 @@
+import { containsPosition } from '@/utils/geodesy/boundingBox';
+import type { LocationFix } from '@/utils/geodesy/types';
+
+import { calculateDirection } from './direction';
+import { findNearestPhoto } from './nearestPhoto';
+import { resolveRockState } from './rockState';
+import { resolveRouteState } from './routeState';
+import { findSelfieSpot } from './selfieRange';
+import type { WalkPosition } from './types';
+import type { WalkSpatialIndex } from './walkSpatialIndex';
+
+/** Pure. `previousPosition` is the result for the previous fix on the same walk, if any. */
+export function resolveWalkPosition(
+  index: WalkSpatialIndex,
+  fix: LocationFix,
+  previousPosition: WalkPosition | null,
+): WalkPosition {
+  const routeState = resolveRouteState(index, fix, previousPosition);
+  return {
+    ...routeState,
+    ...resolveRockState(index, fix, previousPosition),
+    directionToStart: calculateDirection(fix, index.routeIndex.vertices[0]),
+    isInsideMap: containsPosition(index.mapBounds, fix),
+    nearestPhoto: findNearestPhoto(index, fix, routeState.progress),
+    selfieSpot: findSelfieSpot(index, fix, previousPosition?.selfieSpot ?? null),
+  };
+}
