@@ -2,7 +2,7 @@ export type IntervalRank = 'eon' | 'era' | 'period' | 'epoch';
 
 export interface TimeInterval {
   /** The name in lower case. */
-  id: string;
+  id: IntervalId;
   name: string;
   rank: IntervalRank;
   parentId: string | null;
@@ -26,7 +26,7 @@ type IntervalRow = [
  * International Chronostratigraphic Chart 2026-06, © International Commission on Stratigraphy,
  * CC BY 4.0. The chart starts the Hadean at 4,567 Ma; here it starts at 4,600 Ma.
  */
-const INTERVAL_ROWS: IntervalRow[] = [
+const INTERVAL_ROWS = [
   ['Hadean', 'eon', null, 4600, 4031, '#ae027e'],
   ['Archean', 'eon', null, 4031, 2500, '#f0047f'],
   ['Eoarchean', 'era', 'archean', 4031, 3600, '#da037f'],
@@ -63,12 +63,14 @@ const INTERVAL_ROWS: IntervalRow[] = [
   ['Paleogene', 'period', 'cenozoic', 66, 23.04, '#fd9a52'],
   ['Neogene', 'period', 'cenozoic', 23.04, 2.58, '#ffe619'],
   ['Quaternary', 'period', 'cenozoic', 2.58, 0, '#f9f97f'],
-];
+] as const satisfies IntervalRow[];
+
+export type IntervalId = Lowercase<(typeof INTERVAL_ROWS)[number][0]>;
 
 /** Oldest first, each parent before its children. */
 export const TIME_INTERVALS: TimeInterval[] = INTERVAL_ROWS.map(
   ([name, rank, parentId, startMa, endMa, colorHex]) => ({
-    id: name.toLowerCase(),
+    id: name.toLowerCase() as IntervalId,
     name,
     rank,
     parentId,

@@ -1,0 +1,71 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/buttons/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
+import { ThemeProvider } from '@/context/theme/ThemeProvider';
+
+import { ZoomableImage } from './imageViewer/ZoomableImage';
+
+interface ImageViewerProps {
+  uri: string;
+  title?: string;
+  caption?: string;
+  onClose(): void;
+}
+
+/** A full-screen, zoomable image that opens when mounted. It is dark in both schemes. */
+export function ImageViewer({ uri, title, caption, onClose }: ImageViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      {/* On Android a modal is a separate native root, which needs its own gesture root. */}
+      <GestureHandlerRootView>
+        <ThemeProvider preference="dark">
+          <StatusBar style="light" />
+          <Screen>
+            <View style={styles.header}>
+              <AppText variant="heading" role="heading" isCompact style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            <ZoomableImage uri={uri} label={title} />
+            <ScrollView
+              style={[styles.caption, { marginBottom: insets.bottom }]}
+              contentContainerStyle={styles.captionContent}
+            >
+              <AppText color="secondaryText">{caption}</AppText>
+            </ScrollView>
+          </Screen>
+        </ThemeProvider>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  title: { flex: 1 },
+  caption: { flexGrow: 0, maxHeight: '28%' },
+  captionContent: { padding: SPACING.lg },
+});
