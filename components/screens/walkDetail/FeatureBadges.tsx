@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TouchTarget } from '@/components/buttons/TouchTarget';
+import { Banner } from '@/components/feedback/Banner';
+import type { IconName } from '@/components/icons/Icon';
+import { IconTile } from '@/components/icons/IconTile';
+import { AppText } from '@/components/text/AppText';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
+import type { Difficulty, Facility, WalkDetails } from '@/utils/walkPackage/catalogueSchema';
+
+type WalkFeature = Difficulty | Facility | 'selfies';
+
+const FEATURE_ICONS: Record<WalkFeature, IconName> = {
+  easy: 'walk',
+  moderate: 'hiking',
+  hard: 'terrain',
+  parking: 'parking',
+  toilet: 'human-male-female',
+  cafe: 'coffee',
+  selfies: 'camera-outline',
+};
+
+/** The difficulty and facilities. A tap on a badge shows what it means. */
+export function FeatureBadges({ details }: { details: WalkDetails }): ReactElement {
+  const { t } = useTranslation();
+  const [openFeature, setOpenFeature] = useState<WalkFeature | null>(null);
+  const features: WalkFeature[] = [details.difficulty, ...details.facilities];
+  const allFeatures: WalkFeature[] = details.hasSelfies ? [...features, 'selfies'] : features;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        {allFeatures.map((feature) => {
+          const isOpen = feature === openFeature;
+          return (
+            <TouchTarget
+              key={feature}
+              aria-expanded={isOpen}
+              onPress={() => setOpenFeature(isOpen ? null : feature)}
+              style={styles.badge}
+            >
+              <IconTile
+                icon={FEATURE_ICONS[feature]}
+                size={MIN_TARGET_SIZE}
+                shape="circle"
+                tone={isOpen ? 'accent' : 'neutral'}
+              />
+              <AppText variant="caption" color={isOpen ? 'accent' : 'text'} style={styles.label}>
+                {t(`walkDetail.features.${feature}.label`)}
+              </AppText>
+            </TouchTarget>
+          );
+        })}
+      </View>
+      {openFeature && (
+        <Banner
+          tone="accent"
+          icon={FEATURE_ICONS[openFeature]}
+          title={t(`walkDetail.features.${openFeature}.text`)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: SPACING.xs },
+  badge: { alignItems: 'center', gap: SPACING.xs },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure } from '@/components/text/Figure';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/theme/ThemeProvider';
+import { useFormatters } from '@/hooks/format/useFormatters';
+import type { WalkListing } from '@/utils/catalogue/walkListings';
+
+import { DetailSection } from './DetailSection';
+
+export function PackageSection({ listing }: { listing: WalkListing }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatBytes } = useFormatters();
+  const { details, entry, installedWalk } = listing;
+  return (
+    <DetailSection title={t('walkDetail.package.title')}>
+      <View style={[styles.card, { backgroundColor: colors.surface }]}>
+        {entry && (
+          <Figure {...formatBytes(entry.packageBytes)} label={t('walkDetail.package.size')} />
+        )}
+        {installedWalk && (
+          <Figure
+            {...formatBytes(installedWalk.bytesOnDisk)}
+            label={t('walkDetail.package.storage')}
+          />
+        )}
+        <Figure value={String(details.version)} label={t('walkDetail.package.version')} />
+      </View>
+    </DetailSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    rowGap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.md,
+  },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TouchTarget } from '@/components/buttons/TouchTarget';
+import { LineOutline } from '@/components/charts/LineOutline';
+import { Icon } from '@/components/icons/Icon';
+import { AppText } from '@/components/text/AppText';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/theme/ThemeProvider';
+import { formatGridReference } from '@/utils/geodesy/gridReference';
+import type { LatLon } from '@/utils/geodesy/types';
+import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
+
+import { DetailSection } from './DetailSection';
+
+const OUTLINE_SIZE = 112;
+
+interface RouteSectionProps {
+  details: WalkDetails;
+  isInstalled: boolean;
+}
+
+/** The route's outline, which opens the map once the walk is downloaded, and its two ends. */
+export function RouteSection({ details, isInstalled }: RouteSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { walkId, start, finish, isCircular } = details;
+  const tileStyle = [styles.tile, { backgroundColor: colors.surface }];
+  const outline = (
+    <LineOutline lines={[details.outline]} size={OUTLINE_SIZE} color={colors.route} />
+  );
+
+  return (
+    <DetailSection title={t('walkDetail.route.title')}>
+      <View style={styles.row}>
+        {isInstalled ? (
+          <TouchTarget
+            aria-label={t('walkDetail.route.openMap')}
+            onPress={() => navigation.navigate('RouteMap', { walkId })}
+            style={tileStyle}
+          >
+            {outline}
+            <View style={[styles.expandIcon, { backgroundColor: colors.floating }]}>
+              <Icon name="arrow-expand" size={16} />
+            </View>
+          </TouchTarget>
+        ) : (
+          <View style={tileStyle}>{outline}</View>
+        )}
+        <View style={styles.ends}>
+          <RouteEnd
+            label={t(isCircular ? 'walkDetail.route.startAndFinish' : 'walkDetail.route.start')}
+            position={start}
+          />
+          {!isCircular && <RouteEnd label={t('walkDetail.route.finish')} position={finish} />}
+        </View>
+      </View>
+    </DetailSection>
+  );
+}
+
+function RouteEnd({ label, position }: { label: string; position: LatLon }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible>
+      <AppText variant="caption" color="secondaryText">
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong" selectable>
+        {formatGridReference(position) ?? t('common.unavailable')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  tile: { padding: SPACING.sm, borderRadius: RADIUS.md },
+  expandIcon: { position: 'absolute', top: 6, right: 6, padding: 5, borderRadius: RADIUS.pill },
+  ends: { flex: 1, gap: SPACING.md },
+});

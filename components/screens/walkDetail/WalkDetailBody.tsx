@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+import { IllustrationGallery } from '@/components/geology/IllustrationGallery';
+import { AppText } from '@/components/text/AppText';
+import { useWalkContent } from '@/hooks/walks/useWalkContent';
+import type { WalkListing } from '@/utils/catalogue/walkListings';
+
+import { DetailSection } from './DetailSection';
+import { DownloadNotice } from './DownloadNotice';
+import { FeatureBadges } from './FeatureBadges';
+import { PackageSection } from './PackageSection';
+import { RockSection } from './RockSection';
+import { RouteSection } from './RouteSection';
+import { StageSection } from './StageSection';
+import { WalkHeadline } from './WalkHeadline';
+
+export function WalkDetailBody({ listing }: { listing: WalkListing }): ReactElement {
+  const { t } = useTranslation();
+  const { details } = listing;
+  const isInstalled = listing.installedWalk !== undefined;
+  const content = useWalkContent(details.walkId);
+  const walk = content.status === 'ready' ? content.walk : null;
+
+  return (
+    <>
+      <WalkHeadline details={details} />
+      <DownloadNotice
+        listing={listing}
+        isUnreadable={isInstalled && content.status === 'missing'}
+      />
+      {details.summary ? <AppText>{details.summary}</AppText> : null}
+      <RockSection profile={details.rockProfile} />
+      <FeatureBadges details={details} />
+      {details.notice ? <Banner icon="information-outline" title={details.notice} /> : null}
+      <RouteSection details={details} isInstalled={isInstalled} />
+      {details.stages.length > 0 && <StageSection details={details} isInstalled={isInstalled} />}
+      {walk && walk.manifest.illustrationIds.length > 0 && (
+        <DetailSection title={t('walkDetail.illustrations')}>
+          <IllustrationGallery walk={walk} illustrationIds={walk.manifest.illustrationIds} />
+        </DetailSection>
+      )}
+      <PackageSection listing={listing} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { useCatalogueEntry } from '@/hooks/catalogue/useCatalogueEntry';
+import { useInstalledWalk } from '@/hooks/walks/useInstalledWalks';
+import { getWalkStatus, type WalkStatus } from '@/utils/download/walkStatus';
+
+import { useLibraryState } from './useLibraryState';
+
+/** Does not re-render on a progress tick. */
+export function useWalkStatus(walkId: string): WalkStatus {
+  const job = useLibraryState(({ jobs }) => jobs.get(walkId));
+  const installedVersion = useInstalledWalk(walkId)?.installedVersion;
+  const catalogueVersion = useCatalogueEntry(walkId)?.version;
+  return getWalkStatus({ job, installedVersion, catalogueVersion });
+}

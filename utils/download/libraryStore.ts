@@ -1,0 +1,43 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DownloadJob, InstalledWalk, WalkContentState } from './types';
+
+export interface LibraryState {
+  /** Oldest download first. */
+  installedWalks: InstalledWalk[];
+  jobs: ReadonlyMap<string, DownloadJob>;
+  /** Of the one running job's phase. Kept outside `jobs`, so that a tick changes nothing else. */
+  progressPercent: number;
+  /** The content of each walk that is open. */
+  contents: ReadonlyMap<string, WalkContentState>;
+}
+
+export type LibraryStore = StoreApi<LibraryState>;
+
+export function createLibraryStore(): LibraryStore {
+  return createStore<LibraryState>(() => ({
+    installedWalks: [],
+    jobs: new Map(),
+    progressPercent: 0,
+    contents: new Map(),
+  }));
+}
+
+export function findInstalledWalk(
+  { installedWalks }: LibraryState,
+  walkId: string | null,
+): InstalledWalk | undefined {
+  return installedWalks.find((walk) => walk.walkId === walkId);
+}
+
+/** Returns a copy of `map` in which `key` has `value`, or is absent when `value` is undefined. */
+export function replaceMapValue<Value>(
+  map: ReadonlyMap<string, Value>,
+  key: string,
+  value: Value | undefined,
+): ReadonlyMap<string, Value> {
+  const copy = new Map(map);
+  if (value === undefined) copy.delete(key);
+  else copy.set(key, value);
+  return copy;
+}
