@@ -1,0 +1,49 @@
+import { createDocument } from '../svg/elements';
+import type { ViewScene } from '../types';
+import { createViewContext, VIEW_HEIGHT } from './context';
+import { drawStream } from './crossings';
+import { createFeatureSprites } from './features';
+import { drawGround, drawGroundCover } from './groundCover';
+import { createRouteLayout, drawRoute } from './route';
+import { createSettingSprites } from './settings';
+import { drawSky } from './sky';
+import { drawSkyline } from './skyline';
+import { createWaterSprites, drawWaters } from './water';
+import { drawCanopy, drawDappledLight, drawWoodBackdrop } from './woodland';
+
+const HEIGHT_PX = 1000;
+
+function drawScene(scene: ViewScene, aspectRatio: number): string {
+  const width = VIEW_HEIGHT * aspectRatio;
+  const context = createViewContext(scene, width / 2);
+  const layout = createRouteLayout(context);
+  const isWood = scene.setting === 'wood';
+  const hasStream = scene.features.some(({ kind }) => kind === 'footbridge');
+  const sprites = [
+    ...createSettingSprites(context, layout),
+    ...createWaterSprites(context),
+    ...scene.features.flatMap((feature) => createFeatureSprites(context, layout, feature)),
+  ].sort((first, second) => first.baseY - second.baseY);
+
+  return createDocument([-width / 2, 0, width, VIEW_HEIGHT], HEIGHT_PX * aspectRatio, [
+    isWood ? drawWoodBackdrop(context) : [drawSky(context), drawSkyline(context)],
+    drawGround(context),
+    drawRoute(context, layout),
+    isWood ? drawDappledLight(context) : '',
+    drawGroundCover(context, layout),
+    hasStream ? drawStream(context) : '',
+    drawWaters(context),
+    sprites.map(({ markup }) => markup),
+    isWood ? drawCanopy(context) : '',
+  ]);
+}
+
+/** Draws the view along the route as a 1000 x 1000 SVG document. */
+export function drawView(scene: ViewScene): string {
+  return drawScene(scene, 1);
+}
+
+/** Draws the view along the route as a 1600 x 1000 SVG document. */
+export function drawCover(scene: ViewScene): string {
+  return drawScene(scene, 1.6);
+}

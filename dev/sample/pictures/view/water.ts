@@ -1,0 +1,146 @@
+import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import {
+  fillCircles,
+  fillGradient,
+  fillPath,
+  type Markup,
+  outlinePath,
+  strokePath,
+} from '../svg/elements';
+import { createArray, interpolate, type Point, sampleRange } from '../svg/geometry';
+import { formatPoint, tracePolygon } from '../svg/pathData';
+import type { Range } from '../svg/scatter';
+import { drawSwan } from './animals';
+import {
+  createScaledSprite,
+  createSprite,
+  CREST_Y,
+  getSideSign,
+  getUnitsPerMetre,
+  type Sprite,
+  VIEW_HEIGHT,
+  type ViewContext,
+} from './context';
+import { drawCanalBridge, drawNarrowboat } from './landmarks/transport';
+
+type WaterKind = 'river' | 'canal' | 'lake';
+
+interface WaterShape {
+  yRange: Range;
+  /** Returns the distances from the centre of the view to the near bank and the far bank. */
+  getBanks(y: number): Range;
+}
+
+const SHAPES: Record<WaterKind, WaterShape> = {
+  river: {
+    yRange: [CREST_Y - 25, VIEW_HEIGHT],
+    getBanks: (y) => {
+      const depth = y - CREST_Y;
+      const meander = 45 * Math.cos(depth / 42) * Math.exp(-depth / 400);
+      return [190 + depth * 0.62 + meander, 400 + depth * 3 + meander * 2];
+    },
+  },
+  canal: {
+    yRange: [CREST_Y - 25, VIEW_HEIGHT],
+    getBanks: (y) => [205 + (y - CREST_Y) * 0.5, 340 + (y - CREST_Y) * 2],
+  },
+  lake: {
+    yRange: [730, 990],
+    getBanks: (y) => {
+      const halfWidth = 450 * Math.sqrt(Math.max(0, 1 - ((y - 860) / 130) ** 2));
+      return [680 - halfWidth + 16 * Math.sin(y / 17), 680 + halfWidth];
+    },
+  },
+};
+
+function listWaters({ scene }: ViewContext): { kind: WaterKind; sign: number }[] {
+  return scene.features.flatMap((feature) =>
+    feature.kind === 'river' || feature.kind === 'canal' || feature.kind === 'lake'
+      ? { kind: feature.kind, sign: getSideSign(feature.side) }
+      : [],
+  );
+}
+
+export function isInWater(context: ViewContext, [x, y]: Point): boolean {
+  return listWaters(context).some(({ kind, sign }) => {
+    const [near, far] = SHAPES[kind].getBanks(y);
+    return x * sign > near - 25 && x * sign < far + 25;
+  });
+}
+
+export function fillWater({ palette }: ViewContext, pathData: string): Markup {
+  const reflection = mixColors(palette.water, palette.sky[2], 0.65);
+  return fillGradient(pathData, [reflection, palette.water, darkenColor(palette.water, 0.25)]);
+}
+
+export function drawWaters(context: ViewContext): Markup {
+  const { random, palette, getCrestY } = context;
+  return listWaters(context).map(({ kind, sign }) => {
+    const { yRange, getBanks } = SHAPES[kind];
+    const createBank = (index: 0 | 1): Point[] =>
+      sampleRange(...yRange, 60, (y) => {
+        const x = sign * getBanks(y)[index];
+        return [x, Math.max(y, getCrestY(x))];
+      });
+    const outline = tracePolygon([...createBank(0), ...createBank(1).reverse()]);
+    const ripples = createArray(46, () => {
+      const y = random.getNumber(740, yRange[1] - 20);
+      const [near, far] = getBanks(y);
+      const x = interpolate(near + 20, Math.min(far, 900) - 60, random.getFraction());
+      return `M${formatPoint([sign * x, y])}h${sign * getUnitsPerMetre(y) * random.getNumber(0.15, 0.6)}`;
+    });
+    const bankColor = kind === 'canal' ? '#c2b8a0' : darkenColor(palette.ground, 0.25);
+    return [
+      strokePath(outline, bankColor, 9),
+      fillWater(context, outline),
+      strokePath(ripples, '#ffffff70', 3),
+    ];
+  });
+}
+
+function drawReeds({ palette }: ViewContext): Markup {
+  return [
+    fillPath(
+      'M-16 0Q-20 -40-42 -62Q-14 -44-8 -6Q-12 -60-20 -88Q0 -56 2 -6Q12 -52 34 -76Q16 -40 14 -4Q24 -30 46 -40Q26 -24 22 0Z',
+      darkenColor(palette.grass, 0.25),
+    ),
+    outlinePath('M-2 0L-5 -100M8 0L17 -90', 'none', lightenColor(palette.grass, 0.2), 2),
+    fillCircles(
+      [
+        [-5, -94, 3.5],
+        [16, -84, 3.5],
+      ],
+      '#6a452c',
+      3.4,
+    ),
+  ];
+}
+
+export function createWaterSprites(context: ViewContext): Sprite[] {
+  const { random } = context;
+  return listWaters(context).flatMap(({ kind, sign }) => {
+    const { getBanks } = SHAPES[kind];
+    if (kind === 'canal') {
+      return [
+        createSprite([sign * 300, 728], 0.8, drawCanalBridge()),
+        createSprite([sign * 470, 850], 0.9, drawNarrowboat(), sign < 0),
+      ];
+    }
+    const reeds = createArray(7, () => {
+      const y = random.getNumber(770, 970);
+      return createScaledSprite(
+        [sign * (getBanks(y)[0] + 4), y],
+        drawReeds(context),
+        random.getBoolean(0.5),
+      );
+    });
+    const swans = createArray(random.getInteger(0, 2), (index) =>
+      createScaledSprite(
+        [sign * random.getNumber(380, 520), 810 + index * 60],
+        drawSwan(),
+        sign > 0,
+      ),
+    );
+    return [...reeds, ...swans];
+  });
+}
