@@ -8,6 +8,7 @@ import { ErrorScreen } from '@/components/screens/error/ErrorScreen';
 import { DownloadsProvider } from '@/context/downloads/DownloadsProvider';
 import { PositionProvider } from '@/context/position/PositionProvider';
 import { RecordingProvider } from '@/context/recording/RecordingProvider';
+import { ReportsProvider } from '@/context/reports/ReportsProvider';
 import { ServicesContext } from '@/context/services/ServicesContext';
 import { SettingsProvider, useSettings } from '@/context/settings/SettingsProvider';
 import { ThemeProvider } from '@/context/theme/ThemeProvider';
@@ -46,9 +47,11 @@ function ThemedApp(): ReactElement {
           <DownloadsProvider>
             <PositionProvider>
               <RecordingProvider>
-                <ErrorBoundary renderFallback={renderErrorScreen}>
-                  <RootNavigator />
-                </ErrorBoundary>
+                <ReportsProvider>
+                  <ErrorBoundary renderFallback={renderErrorScreen}>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </ReportsProvider>
               </RecordingProvider>
             </PositionProvider>
           </DownloadsProvider>

@@ -1,0 +1,18 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeading } from '@/components/text/SectionHeading';
+import { SPACING } from '@/constants/layout';
+
+export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionHeading title={title} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+});
