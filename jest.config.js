@@ -7,7 +7,7 @@ const APP_DIRECTORIES = ['app', 'components', 'context', 'hooks', 'plugins', 'se
 const ES_MODULE_PACKAGES = [
   '@maplibre',
   '@mapbox',
-  '@tmcw',
+  'clipper2-ts',
   'd3-.*',
   'flatbush',
   'flatqueue',
@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
   'internmap',
   'kdbush',
   'pbf',
+  'polylabel',
   'quick-lru',
   'quickselect',
   'rbush',
@@ -66,10 +67,21 @@ const referenceProject = {
 
 const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+const [, expoBabelOptions] = expoPreset.transform[SOURCE_FILE_PATTERN];
+
 const appProject = {
   ...common,
   displayName: 'app',
   preset: 'jest-expo',
+  // The React Compiler decides what re-renders, so tests run its output, as the phone does.
+  transform: {
+    '\\.test\\.tsx?$': ['babel-jest', expoBabelOptions],
+    [SOURCE_FILE_PATTERN]: [
+      'babel-jest',
+      { ...expoBabelOptions, caller: { ...expoBabelOptions.caller, supportsReactCompiler: true } },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpAppTests.ts'],

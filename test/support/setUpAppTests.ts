@@ -1,0 +1,24 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests as setUpReanimated } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// The icon font is embedded in a phone build, so it never loads asynchronously.
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined }));
+
+// The published mock omits `onDismiss`, which is how a sheet reports that it has closed.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const publishedMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  class BottomSheetModal extends publishedMock.BottomSheetModal {
+    dismiss() {
+      this.props.onDismiss();
+    }
+  }
+  return { ...publishedMock, __esModule: true, BottomSheetModal };
+});
+
+setUpReanimated();
+configure({ asyncUtilTimeout: 5000 });
