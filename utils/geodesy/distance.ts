@@ -18,6 +18,16 @@ export function calculateDistanceM(from: LatLon, to: LatLon): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/**
+ * Returns the distance between two [lat, lon] pairs by the equirectangular approximation. It is
+ * cheaper than the haversine formula, and within 1 cm of it up to 10 km in Great Britain.
+ */
+export function calculateSegmentLengthM(from: [number, number], to: [number, number]): number {
+  const north = to[0] - from[0];
+  const east = (to[1] - from[1]) * Math.cos((from[0] + north / 2) * RADIANS_PER_DEGREE);
+  return METRES_PER_DEGREE_OF_LATITUDE * Math.sqrt(north * north + east * east);
+}
+
 /** Returns the initial great-circle bearing, clockwise from true north, in [0, 360). */
 export function calculateBearingDeg(from: LatLon, to: LatLon): number {
   const fromLatRad = from.lat * RADIANS_PER_DEGREE;

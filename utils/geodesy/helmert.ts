@@ -37,8 +37,12 @@ const SCALE = 1 + 20.4894e-6;
 /** Shifts a WGS84 position to OSGB36. The result is within 5 m of OSTN15 across Great Britain. */
 export function convertToOsgb36(position: LatLon): Osgb36Position {
   const { x, y, z } = applyHelmertTransform(convertToCartesian(position));
-  // Exact on the ellipsoid's surface, and within 1 mm at the 100 m that separates the two datums.
-  const latRad = Math.atan2(z, Math.hypot(x, y) * (1 - AIRY_1830.eccentricitySquared));
+  const { eccentricitySquared } = AIRY_1830;
+  const axisDistanceM = Math.hypot(x, y);
+  // The estimate assumes zero ellipsoidal height. One iteration reduces its error to about 1 mm.
+  const sinEstimate = Math.sin(Math.atan2(z, axisDistanceM * (1 - eccentricitySquared)));
+  const radiusM = calculateTransverseRadiusM(AIRY_1830, sinEstimate);
+  const latRad = Math.atan2(z + eccentricitySquared * radiusM * sinEstimate, axisDistanceM);
   return { latRad, lonRad: Math.atan2(y, x) };
 }
 

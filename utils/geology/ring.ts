@@ -3,48 +3,49 @@ import type { BoundingBox, LatLon } from '@/utils/geodesy/types';
 // The loops index their arrays, because iterators and destructuring cost several times more per
 // vertex on an interpreter such as Hermes.
 
-/** A closed GeoJSON linear ring of [lon, lat] vertices. */
+/** A GeoJSON linear ring of [lon, lat] vertices. */
 export type Ring = [lon: number, lat: number][];
 
-export function calculateRingBounds(ring: Ring): BoundingBox {
-  let west = Infinity;
-  let south = Infinity;
-  let east = -Infinity;
-  let north = -Infinity;
-  for (let index = 0; index < ring.length; index++) {
-    const lon = ring[index][0];
-    const lat = ring[index][1];
-    if (lon < west) west = lon;
-    if (lon > east) east = lon;
-    if (lat < south) south = lat;
-    if (lat > north) north = lat;
-  }
-  return [west, south, east, north];
+export interface RingMeasurements {
+  bounds: BoundingBox;
+  /** In square degrees, so comparable only between rings at about one latitude. */
+  area: number;
 }
 
-/** Returns the area in square degrees, which is comparable only between rings at one latitude. */
-export function calculateRingArea(ring: Ring): number {
+export function measureRing(ring: Ring): RingMeasurements {
+  let [previousLon, previousLat] = ring[ring.length - 1];
+  let west = previousLon;
+  let east = previousLon;
+  let south = previousLat;
+  let north = previousLat;
   let doubleArea = 0;
-  let previous = ring[ring.length - 1];
   for (let index = 0; index < ring.length; index++) {
     const vertex = ring[index];
-    doubleArea += (vertex[0] - previous[0]) * (vertex[1] + previous[1]);
-    previous = vertex;
+    const lon = vertex[0];
+    const lat = vertex[1];
+    if (lon < west) west = lon;
+    else if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    else if (lat > north) north = lat;
+    doubleArea += (lon - previousLon) * (lat + previousLat);
+    previousLon = lon;
+    previousLat = lat;
   }
-  return Math.abs(doubleArea) / 2;
+  return { bounds: [west, south, east, north], area: Math.abs(doubleArea) / 2 };
 }
 
 /** Counts the edges that cross a ray cast east from the position (the even-odd rule). */
 export function isInsideRing(ring: Ring, { lat, lon }: LatLon): boolean {
   let isInside = false;
-  let previous = ring[ring.length - 1];
+  let wasNorth = ring[ring.length - 1][1] > lat;
   for (let index = 0; index < ring.length; index++) {
-    const vertex = ring[index];
-    if (vertex[1] > lat !== previous[1] > lat) {
-      const fraction = (lat - vertex[1]) / (previous[1] - vertex[1]);
-      if (lon < vertex[0] + fraction * (previous[0] - vertex[0])) isInside = !isInside;
-    }
-    previous = vertex;
+    const isNorth = ring[index][1] > lat;
+    if (isNorth === wasNorth) continue;
+    wasNorth = isNorth;
+    const start = ring[(index === 0 ? ring.length : index) - 1];
+    const end = ring[index];
+    const fraction = (lat - start[1]) / (end[1] - start[1]);
+    if (lon < start[0] + fraction * (end[0] - start[0])) isInside = !isInside;
   }
   return isInside;
 }

@@ -3,14 +3,13 @@ import Flatbush from 'flatbush';
 import type { LatLon } from '@/utils/geodesy/types';
 import type { RockUnit } from '@/utils/walkPackage/contentSchemas';
 
-import { calculateRingArea, calculateRingBounds, isInsideRing, type Ring } from './ring';
+import { isInsideRing, measureRing, type Ring, type RingMeasurements } from './ring';
 
 /** One polygon of a rock unit. */
-interface Outcrop<Rock> {
+interface Outcrop<Rock> extends RingMeasurements {
   rock: Rock;
   boundary: Ring;
   holes: Ring[];
-  area: number;
 }
 
 export interface RockIndex<Rock> {
@@ -30,7 +29,7 @@ export function createRockIndex<Rock extends Pick<RockUnit, 'polygon'>>(
   if (outcrops.length === 0) return { outcrops, tree: null };
 
   const tree = new Flatbush(outcrops.length);
-  for (const { boundary } of outcrops) tree.add(...calculateRingBounds(boundary));
+  for (const { bounds } of outcrops) tree.add(...bounds);
   tree.finish();
   return { outcrops, tree };
 }
@@ -45,8 +44,9 @@ export function findRockUnit<Rock>(index: RockIndex<Rock>, position: LatLon): Ro
 }
 
 function createOutcrop<Rock>(rock: Rock, boundary: Ring, holes: Ring[]): Outcrop<Rock> {
-  const holeArea = holes.reduce((total, hole) => total + calculateRingArea(hole), 0);
-  return { rock, boundary, holes, area: calculateRingArea(boundary) - holeArea };
+  const holeArea = holes.reduce((total, hole) => total + measureRing(hole).area, 0);
+  const { bounds, area } = measureRing(boundary);
+  return { rock, boundary, holes, bounds, area: area - holeArea };
 }
 
 function isInsideOutcrop({ boundary, holes }: Outcrop<unknown>, position: LatLon): boolean {

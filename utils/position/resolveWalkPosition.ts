@@ -19,7 +19,7 @@ export function resolveWalkPosition(
   return {
     ...routeState,
     ...resolveRockState(index, fix, previousPosition),
-    directionToStart: calculateDirection(fix, index.routeIndex.vertices[0]),
+    directionToStart: calculateDirection(fix, index.start),
     isInsideMap: containsPosition(index.mapBounds, fix),
     nearestPhoto: findNearestPhoto(index, fix, routeState.progress),
     selfieSpot: findSelfieSpot(index, fix, previousPosition?.selfieSpot ?? null),

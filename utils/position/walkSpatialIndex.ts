@@ -1,13 +1,14 @@
 import { createPointIndex, type PointIndex } from '@/utils/geodesy/pointIndex';
-import type { BoundingBox } from '@/utils/geodesy/types';
+import type { BoundingBox, LatLon } from '@/utils/geodesy/types';
 import { createRockIndex, type RockIndex } from '@/utils/geology/rockIndex';
-import { createRouteIndex, type RouteIndex } from '@/utils/route/routeIndex';
+import { createRouteIndex, getRoutePointAt, type RouteIndex } from '@/utils/route/routeIndex';
 import { createWaypointIndex, type WaypointIndex } from '@/utils/route/waypointIndex';
 import type { Photo, RockUnit, SelfieSpot } from '@/utils/walkPackage/contentSchemas';
 import type { PackageData } from '@/utils/walkPackage/packageSchema';
 
 export interface WalkSpatialIndex {
   mapBounds: BoundingBox;
+  start: LatLon;
   routeIndex: RouteIndex;
   /** A walk without stages has one element, its length. */
   stageEndsM: number[];
@@ -32,6 +33,7 @@ function createWalkSpatialIndex(walk: PackageData): WalkSpatialIndex {
   const { stages } = walk.manifest.details;
   return {
     mapBounds: walk.manifest.map.bounds,
+    start: getRoutePointAt(routeIndex, 0),
     routeIndex,
     stageEndsM: stages.length > 0 ? stages.map(({ endM }) => endM) : [routeIndex.lengthM],
     waypointIndex: createWaypointIndex(routeIndex, walk.waypoints),

@@ -7,6 +7,11 @@ export interface Polyline {
   tree: Flatbush;
 }
 
+export interface PlanePoint {
+  x: number;
+  y: number;
+}
+
 /** The point of one segment that is nearest to a query point. */
 export interface Projection {
   segmentIndex: number;
@@ -16,8 +21,8 @@ export interface Projection {
 }
 
 /** Indexing chunks instead of segments makes the tree this many times cheaper to build. */
-const SEGMENTS_PER_CHUNK = 8;
-const TREE_NODE_SIZE = 8;
+const SEGMENTS_PER_CHUNK = 12;
+const TREE_NODE_SIZE = 6;
 
 /** Requires at least two vertices, and consecutive vertices that are distinct. */
 export function createPolyline(xs: number[], ys: number[]): Polyline {
@@ -38,26 +43,30 @@ export function createPolyline(xs: number[], ys: number[]): Polyline {
 }
 
 /** Of equally near projections, returns the first along the line. */
-export function findNearestProjection(polyline: Polyline, x: number, y: number): Projection {
+export function findNearestProjection(polyline: Polyline, point: PlanePoint): Projection {
   // The nearest box need not hold the nearest segment, but it gives an upper bound on the distance.
   const { tree } = polyline;
-  const estimate = selectNearest(projectOntoChunks(polyline, tree.neighbors(x, y, 1), x, y));
-  const chunkIndexes = tree.neighbors(x, y, Infinity, Math.sqrt(estimate.distanceSquared));
-  return selectNearest([...projectOntoChunks(polyline, chunkIndexes, x, y), estimate]);
+  const nearestChunk = tree.neighbors(point.x, point.y, 1);
+  const estimate = selectNearest(projectOntoChunks(polyline, nearestChunk, point, Infinity));
+  const { distanceSquared } = estimate;
+  const chunkIndexes = tree.neighbors(point.x, point.y, Infinity, Math.sqrt(distanceSquared));
+  return selectNearest([
+    ...projectOntoChunks(polyline, chunkIndexes, point, distanceSquared),
+    estimate,
+  ]);
 }
 
-/** Returns the local minima of the distance to (x, y) within `radius`, in order along the line. */
+/** Returns the local minima of the distance to `point` within `radius`, in order along the line. */
 export function findLocalMinima(
   polyline: Polyline,
-  x: number,
-  y: number,
+  point: PlanePoint,
   radius: number,
 ): Projection[] {
+  const { x, y } = point;
   const chunkIndexes = polyline.tree.search(x - radius, y - radius, x + radius, y + radius);
-  const projections = projectOntoChunks(polyline, chunkIndexes, x, y);
+  const projections = projectOntoChunks(polyline, chunkIndexes, point, radius * radius);
   const lastSegmentIndex = polyline.xs.length - 2;
-  return projections.filter(({ segmentIndex, fraction, distanceSquared }, index) => {
-    if (distanceSquared > radius * radius) return false;
+  return projections.filter(({ segmentIndex, fraction }, index) => {
     // A vertex is reported once, as the start of the segment that leaves it.
     if (fraction === 1) return segmentIndex === lastSegmentIndex;
     if (fraction === 0) return segmentIndex === 0 || projections[index - 1]?.fraction === 1;
@@ -71,12 +80,12 @@ function selectNearest(projections: Projection[]): Projection {
   );
 }
 
-/** Returns one projection for each segment of the chunks, in order along the line. */
+/** Returns a projection for each segment within `maxDistanceSquared`, in order along the line. */
 function projectOntoChunks(
   { xs, ys }: Polyline,
   chunkIndexes: number[],
-  x: number,
-  y: number,
+  { x, y }: PlanePoint,
+  maxDistanceSquared: number,
 ): Projection[] {
   const projections: Projection[] = [];
   for (const chunkIndex of chunkIndexes.sort((first, second) => first - second)) {
@@ -94,7 +103,9 @@ function projectOntoChunks(
       const offsetX = queryX - fraction * segmentX;
       const offsetY = queryY - fraction * segmentY;
       const distanceSquared = offsetX * offsetX + offsetY * offsetY;
-      projections.push({ segmentIndex, fraction, distanceSquared });
+      if (distanceSquared <= maxDistanceSquared) {
+        projections.push({ segmentIndex, fraction, distanceSquared });
+      }
     }
   }
   return projections;

@@ -3,6 +3,7 @@ import {
   calculateBearingDeg,
   calculateDistanceM,
   calculateMetresPerDegreeOfLongitude,
+  calculateSegmentLengthM,
   METRES_PER_DEGREE_OF_LATITUDE,
 } from '@/utils/geodesy/distance';
 import { clamp, interpolate } from '@/utils/geodesy/interpolate';
@@ -10,13 +11,21 @@ import type { LatLon } from '@/utils/geodesy/types';
 import type { RouteLine } from '@/utils/walkPackage/contentSchemas';
 
 import { findLastIndexAtMost } from './binarySearch';
-import { createPolyline, findLocalMinima, findNearestProjection, type Polyline } from './polyline';
+import {
+  createPolyline,
+  findLocalMinima,
+  findNearestProjection,
+  type PlanePoint,
+  type Polyline,
+} from './polyline';
 
 export interface RouteIndex {
   lengthM: number;
-  /** Consecutive vertices are distinct. */
-  vertices: LatLon[];
-  /** The haversine distance along the route to each vertex. */
+  /** The [lat, lon] pair of each vertex. Consecutive vertices are distinct. */
+  coords: RouteLine['coords'];
+  /** `coords` as objects, converted on first use because the lookups do not need them. */
+  readonly vertices: LatLon[];
+  /** The distance along the route to each vertex. */
   distancesAlongM: number[];
   /** The east-west scale of the equirectangular plane in which `polyline` is searched. */
   metresPerDegreeOfLongitude: number;
@@ -34,45 +43,55 @@ export interface RouteMatch extends RoutePoint {
   offsetM: number;
 }
 
+/** A shorter segment is a repeated vertex, and has no bearing. */
+const MIN_SEGMENT_LENGTH_M = 0.001;
 /** Two matches that face further apart than this belong to different passes. */
 const MAX_TURN_WITHIN_PASS_DEG = 90;
 
 /** `routeLines` must be in walking order. */
 export function createRouteIndex(routeLines: Pick<RouteLine, 'coords'>[]): RouteIndex {
-  const vertices: LatLon[] = [];
-  const distancesAlongM: number[] = [];
+  let previous = routeLines[0].coords[0];
+  const [middleLat] = routeLines[routeLines.length >> 1].coords[0];
+  const metresPerDegreeOfLongitude = calculateMetresPerDegreeOfLongitude(middleLat);
+  const coords = [previous];
+  const xs = [previous[1] * metresPerDegreeOfLongitude];
+  const ys = [previous[0] * METRES_PER_DEGREE_OF_LATITUDE];
+  const distancesAlongM = [0];
   let lengthM = 0;
-  let latSum = 0;
-  for (const { coords } of routeLines) {
-    for (let coordIndex = 0; coordIndex < coords.length; coordIndex++) {
-      const vertex = { lat: coords[coordIndex][0], lon: coords[coordIndex][1] };
-      if (vertices.length > 0) {
-        const segmentLengthM = calculateDistanceM(vertices[vertices.length - 1], vertex);
-        if (segmentLengthM === 0) continue;
-        lengthM += segmentLengthM;
-      }
-      vertices.push(vertex);
+  for (const routeLine of routeLines) {
+    // An iterator and destructuring would cost several times more per vertex on an interpreter.
+    for (let coordIndex = 0; coordIndex < routeLine.coords.length; coordIndex++) {
+      const vertex = routeLine.coords[coordIndex];
+      const segmentLengthM = calculateSegmentLengthM(previous, vertex);
+      if (segmentLengthM < MIN_SEGMENT_LENGTH_M) continue;
+      lengthM += segmentLengthM;
+      coords.push(vertex);
       distancesAlongM.push(lengthM);
-      latSum += vertex.lat;
+      xs.push(vertex[1] * metresPerDegreeOfLongitude);
+      ys.push(vertex[0] * METRES_PER_DEGREE_OF_LATITUDE);
+      previous = vertex;
     }
   }
-  if (vertices.length < 2) {
-    throw new RangeError(`routeLines must have 2 distinct positions, but has ${vertices.length}`);
-  }
+  if (lengthM === 0) throw new RangeError('routeLines must have at least 2 distinct positions');
 
-  const metresPerDegreeOfLongitude = calculateMetresPerDegreeOfLongitude(latSum / vertices.length);
-  const polyline = createPolyline(
-    vertices.map(({ lon }) => lon * metresPerDegreeOfLongitude),
-    vertices.map(({ lat }) => lat * METRES_PER_DEGREE_OF_LATITUDE),
-  );
-  return { lengthM, vertices, distancesAlongM, metresPerDegreeOfLongitude, polyline };
+  let vertices: LatLon[] | undefined;
+  return {
+    lengthM,
+    coords,
+    get vertices(): LatLon[] {
+      vertices ??= coords.map(convertToLatLon);
+      return vertices;
+    },
+    distancesAlongM,
+    metresPerDegreeOfLongitude,
+    polyline: createPolyline(xs, ys),
+  };
 }
 
 export function findNearestRoutePoint(index: RouteIndex, position: LatLon): RouteMatch {
   const { segmentIndex, fraction } = findNearestProjection(
     index.polyline,
-    position.lon * index.metresPerDegreeOfLongitude,
-    position.lat * METRES_PER_DEGREE_OF_LATITUDE,
+    convertToPlane(index, position),
   );
   return createMatch(index, segmentIndex, fraction, position);
 }
@@ -83,12 +102,9 @@ function findLocallyNearestPoints(
   position: LatLon,
   radiusM: number,
 ): RouteMatch[] {
-  return findLocalMinima(
-    index.polyline,
-    position.lon * index.metresPerDegreeOfLongitude,
-    position.lat * METRES_PER_DEGREE_OF_LATITUDE,
-    radiusM,
-  ).map(({ segmentIndex, fraction }) => createMatch(index, segmentIndex, fraction, position));
+  return findLocalMinima(index.polyline, convertToPlane(index, position), radiusM).map(
+    ({ segmentIndex, fraction }) => createMatch(index, segmentIndex, fraction, position),
+  );
 }
 
 /** Returns the nearest point of each pass of the route within `radiusM`, in walking order. */
@@ -128,9 +144,17 @@ function isSamePass(earlier: RouteMatch, later: RouteMatch): boolean {
   );
 }
 
+function convertToPlane(index: RouteIndex, { lat, lon }: LatLon): PlanePoint {
+  return { x: lon * index.metresPerDegreeOfLongitude, y: lat * METRES_PER_DEGREE_OF_LATITUDE };
+}
+
+function convertToLatLon(pair: [lat: number, lon: number]): LatLon {
+  return { lat: pair[0], lon: pair[1] };
+}
+
 function createPoint(index: RouteIndex, segmentIndex: number, fraction: number): RoutePoint {
-  const start = index.vertices[segmentIndex];
-  const end = index.vertices[segmentIndex + 1];
+  const start = convertToLatLon(index.coords[segmentIndex]);
+  const end = convertToLatLon(index.coords[segmentIndex + 1]);
   const { distancesAlongM } = index;
   return {
     lat: interpolate(start.lat, end.lat, fraction),

@@ -1,4 +1,5 @@
 import { calculateDistanceM } from '@/utils/geodesy/distance';
+import { clamp } from '@/utils/geodesy/interpolate';
 import type { LatLon } from '@/utils/geodesy/types';
 
 import type { RouteMatch } from './routeIndex';
@@ -13,6 +14,11 @@ export type TravelDirection = 1 | -1;
 export interface Hypothesis {
   distanceAlongM: number;
   direction: TravelDirection;
+  /**
+   * The distance behind the furthest point reached in `direction`. It is part of `cost` until the
+   * walker has regained it, so that GPS drift at rest does not accumulate.
+   */
+  regressionM: number;
   /** Relative to the best hypothesis. */
   cost: number;
 }
@@ -26,14 +32,13 @@ export interface RouteTrack {
 
 const DIRECTIONS: TravelDirection[] = [1, -1];
 /** Smaller offsets are free, so that a persistent GPS bias cannot favour a parallel pass. */
-const OFFSET_TOLERANCE_M = 15;
+const OFFSET_TOLERANCE_M = 20;
 /** Exceeds the GPS drift of a stationary walker. */
-const REVERSAL_COST = 25;
-/** Unexplained movement costs its length up to about this distance, and its logarithm beyond. */
+const REVERSAL_COST = 40;
+/** On joining, favours the earliest pass, such as the start of a loop over its finish. */
+const LATER_PASS_COST = 30;
+/** A jump along the route costs its length up to about this distance, and its logarithm beyond. */
 const JUMP_SCALE_M = 15;
-const INITIAL_BACKWARD_COST = 10;
-/** Breaks a tie on joining in favour of the earliest pass, such as the start of a loop. */
-const INITIAL_COST_PER_PASS = 1;
 
 /** `matches` must be non-empty and in walking order. `track` is null for the first matched fix. */
 export function updateRouteTrack(
@@ -44,36 +49,52 @@ export function updateRouteTrack(
   const movedM = track ? calculateDistanceM(track.position, position) : 0;
   const hypotheses: Hypothesis[] = [];
   matches.forEach(({ distanceAlongM, offsetM }, passIndex) => {
-    const offsetCost = Math.max(0, offsetM - OFFSET_TOLERANCE_M);
     for (const direction of DIRECTIONS) {
-      const pathCost = track
-        ? calculateCheapestPathCost(track.hypotheses, distanceAlongM, direction, movedM)
-        : passIndex * INITIAL_COST_PER_PASS + (direction === 1 ? 0 : INITIAL_BACKWARD_COST);
-      hypotheses.push({ distanceAlongM, direction, cost: pathCost + offsetCost });
+      const hypothesis = track
+        ? selectCheapest(
+            track.hypotheses.map((previous) =>
+              extendHypothesis(previous, distanceAlongM, direction, movedM),
+            ),
+          )
+        : createInitialHypothesis(distanceAlongM, direction, passIndex);
+      hypothesis.cost += Math.max(0, offsetM - OFFSET_TOLERANCE_M);
+      hypotheses.push(hypothesis);
     }
   });
 
-  const best = hypotheses.reduce((cheapest, next) => (next.cost < cheapest.cost ? next : cheapest));
+  const best = selectCheapest(hypotheses);
   const bestCost = best.cost;
   for (const hypothesis of hypotheses) hypothesis.cost -= bestCost;
   return { position, best, hypotheses };
 }
 
-function calculateCheapestPathCost(
-  previousHypotheses: Hypothesis[],
+function createInitialHypothesis(
+  distanceAlongM: number,
+  direction: TravelDirection,
+  passIndex: number,
+): Hypothesis {
+  const cost = (passIndex === 0 ? 0 : LATER_PASS_COST) + (direction === 1 ? 0 : REVERSAL_COST);
+  return { distanceAlongM, direction, regressionM: 0, cost };
+}
+
+function extendHypothesis(
+  previous: Hypothesis,
   distanceAlongM: number,
   direction: TravelDirection,
   movedM: number,
-): number {
-  let cheapestCost = Infinity;
-  for (const previous of previousHypotheses) {
-    const advanceM = (distanceAlongM - previous.distanceAlongM) * direction;
-    const unexplainedM = Math.max(0, -advanceM) + Math.max(0, Math.abs(advanceM) - movedM);
-    const cost =
-      previous.cost +
-      (previous.direction === direction ? 0 : REVERSAL_COST) +
-      JUMP_SCALE_M * Math.log1p(unexplainedM / JUMP_SCALE_M);
-    if (cost < cheapestCost) cheapestCost = cost;
-  }
-  return cheapestCost;
+): Hypothesis {
+  const isReversal = previous.direction !== direction;
+  const advanceM = (distanceAlongM - previous.distanceAlongM) * direction;
+  const walkedM = clamp(advanceM, -movedM, movedM);
+  const regressionM = Math.max(0, (isReversal ? 0 : previous.regressionM) - walkedM);
+  const cost =
+    previous.cost +
+    (regressionM - previous.regressionM) +
+    (isReversal ? REVERSAL_COST : 0) +
+    JUMP_SCALE_M * Math.log1p(Math.abs(advanceM - walkedM) / JUMP_SCALE_M);
+  return { distanceAlongM, direction, regressionM, cost };
+}
+
+function selectCheapest(hypotheses: Hypothesis[]): Hypothesis {
+  return hypotheses.reduce((cheapest, next) => (next.cost < cheapest.cost ? next : cheapest));
 }

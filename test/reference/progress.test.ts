@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { gpx } from '@tmcw/togeojson';
+import { DOMParser } from '@xmldom/xmldom';
+
+import {
+  addDrift,
+  calculateLargestJumpM,
+  createRouteFixes,
+  createWalk,
+  replayFixes,
+} from '@/utils/position/__tests__/positionFixtures';
+import { getWalkSpatialIndex } from '@/utils/position/walkSpatialIndex';
+
+const SEEDS = Array.from({ length: 10 }, (_, index) => index + 1);
+
+const gpxPath = join(process.env.REFERENCE_DIRECTORY, 'source/walks/british-camp/route.gpx');
+const [track] = gpx(
+  new DOMParser().parseFromString(readFileSync(gpxPath, 'utf8'), 'text/xml'),
+).features;
+const walk = createWalk(track.geometry.coordinates.map(([lon, lat]) => ({ lat, lon })));
+const { lengthM } = getWalkSpatialIndex(walk).routeIndex;
+
+describe.each(SEEDS)('British Camp with drifting error, seed %i', (seed) => {
+  const positions = replayFixes(walk, addDrift(createRouteFixes(walk, 0, lengthM), seed));
+
+  it('raises no off-route alert', () => {
+    expect(positions.filter(({ offRoute }) => offRoute !== null)).toEqual([]);
+  });
+
+  it('never moves the distance to go by more than 100 m', () => {
+    expect(calculateLargestJumpM(positions)).toBeLessThanOrEqual(100);
+  });
+
+  it('counts down from the whole length to the finish', () => {
+    expect(positions[0].progress.remainingM).toBeGreaterThan(lengthM - 50);
+    expect(positions.at(-1).progress.remainingM).toBeLessThan(50);
+  });
+});
