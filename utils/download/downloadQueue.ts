@@ -59,6 +59,11 @@ export function createDownloadQueue(
     setPhase(walkId, phase);
   }
 
+  /** A connection that cannot be identified may be metered. */
+  function readConnectionType(): Promise<ConnectionType> {
+    return networkMonitor.getConnectionType().catch(() => 'cellular');
+  }
+
   async function failJob(walkId: string, error: unknown): Promise<void> {
     const failureReason = error instanceof InstallError ? error.failureReason : 'writeFailed';
     setJob(walkId, { phase: 'failed', failureReason });
@@ -79,6 +84,9 @@ export function createDownloadQueue(
       await onInstalled(await installWalk(services, entry, { signal, onProgress }));
       if (!signal.aborted) setJob(walkId, undefined);
     } catch (error) {
+      // Leaving Wi-Fi can end a transfer before the monitor reports it. The job then waits.
+      const currentType = await readConnectionType();
+      if (!signal.aborted) setConnectionType(currentType);
       if (!signal.aborted) await failJob(walkId, error);
     } finally {
       allowScreenSleep();
@@ -144,13 +152,9 @@ export function createDownloadQueue(
   function runQueue(): Unsubscribe {
     let isStopped = false;
     const unsubscribe = networkMonitor.subscribe(setConnectionType);
-    void networkMonitor
-      .getConnectionType()
-      // An unknown connection may be metered.
-      .catch((): ConnectionType => 'cellular')
-      .then((initialType) => {
-        if (!isStopped) setConnectionType(connectionType ?? initialType);
-      });
+    void readConnectionType().then((initialType) => {
+      if (!isStopped) setConnectionType(connectionType ?? initialType);
+    });
     return () => {
       isStopped = true;
       unsubscribe();

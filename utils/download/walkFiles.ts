@@ -1,4 +1,5 @@
 import type { FileStore } from '@/services/FileStore';
+import { createId } from '@/utils/id/createId';
 import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
 
 export const WALKS_DIRECTORY = 'walks';
@@ -14,7 +15,7 @@ export function createInstallPaths({
   walkId,
   version,
 }: Pick<WalkDetails, 'walkId' | 'version'>): InstallPaths {
-  const name = `${walkId}-v${version}-${Math.random().toString(36).slice(2, 10)}`;
+  const name = `${walkId}-v${version}-${createId()}`;
   return {
     archivePath: `${STAGING_DIRECTORY}/${name}.zip`,
     directory: `${WALKS_DIRECTORY}/${name}`,
