@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,8 @@ import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import type { Illustration } from '@/utils/walkPackage/contentSchemas';
+
+import { WalkImage } from './WalkImage';
 
 interface IllustrationCardProps {
   illustration: Illustration;
@@ -36,7 +37,7 @@ export function IllustrationCard({
       style={[styles.card, imageHeight !== undefined && { width: imageHeight * aspectRatio }]}
     >
       <View style={[styles.frame, { aspectRatio, backgroundColor: colors.surface }]}>
-        <Image source={{ uri }} draggable={false} style={StyleSheet.absoluteFill} />
+        <WalkImage uri={uri} />
         <View style={[styles.enlargeIcon, { backgroundColor: colors.imageScrim }]}>
           <Icon name="arrow-expand" size={16} color={colors.onImage} />
         </View>

@@ -79,3 +79,5 @@ export const TIME_INTERVALS: TimeInterval[] = INTERVAL_ROWS.map(
     colorHex,
   }),
 );
+
+export const EARTH_AGE_MA = TIME_INTERVALS[0].startMa;

@@ -16,3 +16,9 @@ export function findPeriodAtAge(ageMa: number): TimeInterval {
 export function findIntervalById(id: string): TimeInterval | undefined {
   return TIME_INTERVALS.find((interval) => interval.id === id);
 }
+
+/** The intervals that contain `interval`, from its parent outwards. */
+export function findAncestors(interval: TimeInterval): TimeInterval[] {
+  const parent = TIME_INTERVALS.find(({ id }) => id === interval.parentId);
+  return parent ? [parent, ...findAncestors(parent)] : [];
+}

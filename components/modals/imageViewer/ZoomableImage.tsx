@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { WalkImage } from '@/components/geology/WalkImage';
 import { SPACING } from '@/constants/layout';
 
 import {
@@ -72,15 +72,13 @@ export function ZoomableImage({ uri, label }: { uri: string; label?: string }): 
           style={styles.viewport}
         >
           <Animated.View testID="zoomable-image" style={[styles.fill, zoomStyle]}>
-            <Image
-              source={{ uri }}
+            <WalkImage
+              uri={uri}
               alt={label}
               contentFit="contain"
               // Downscaling to the view's size would blur the image when zoomed.
               allowDownscaling={false}
-              draggable={false}
               onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-              style={styles.fill}
             />
           </Animated.View>
         </View>

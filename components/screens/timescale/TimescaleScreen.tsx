@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/buttons/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { AppText } from '@/components/text/AppText';
+import { SPACING } from '@/constants/layout';
+import { useLocationWatch } from '@/hooks/position/useLocationWatch';
+import { useTimescaleMarker } from '@/hooks/timescale/useTimescaleMarker';
+import { useTimescaleSelection } from '@/hooks/timescale/useTimescaleSelection';
+
+import { TimescaleChart } from './chart/TimescaleChart';
+import { PeriodSheet } from './periodSheet/PeriodSheet';
+import { SourcesLink } from './SourcesLink';
+
+/** The share of the area below the header that the collapsed period sheet covers. */
+const SHEET_HEIGHT_RATIO = 0.57;
+
+export function TimescaleScreen({ periodId }: { periodId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const marker = useTimescaleMarker();
+  const { selectedInterval, scrollTarget, selectInterval, followMarker, clearSelection } =
+    useTimescaleSelection(marker, periodId);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const coveredHeight = selectedInterval ? bodyHeight * SHEET_HEIGHT_RATIO : insets.bottom;
+  useLocationWatch(marker?.source !== 'virtual');
+
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <View style={styles.headerText}>
+          <AppText variant="title" role="heading" isCompact>
+            {t('timescale.title')}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" isCompact>
+            {marker
+              ? t(`timescale.subtitle.${marker.source}`, { period: marker.period.name })
+              : t('timescale.subtitle.none')}
+          </AppText>
+        </View>
+        {marker && (
+          <IconButton
+            icon="crosshairs-gps"
+            label={t('timescale.marker.show')}
+            onPress={followMarker}
+          />
+        )}
+        <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
+      </View>
+      <View
+        testID="timescale-body"
+        onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+        style={styles.body}
+      >
+        <TimescaleChart
+          marker={marker}
+          selectedInterval={selectedInterval}
+          scrollTarget={scrollTarget}
+          visibleHeight={Math.max(0, bodyHeight - coveredHeight)}
+          coveredHeight={coveredHeight}
+          onSelect={selectInterval}
+        >
+          <AppText variant="caption" color="secondaryText">
+            {t('timescale.scaleNote')}
+          </AppText>
+          {!selectedInterval && <SourcesLink />}
+        </TimescaleChart>
+        {selectedInterval && (
+          <PeriodSheet
+            interval={selectedInterval}
+            collapsedHeightRatio={SHEET_HEIGHT_RATIO}
+            onSelect={selectInterval}
+            onClose={clearSelection}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  headerText: { flex: 1 },
+  body: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/buttons/IconButton';
+import { SheetHandle } from '@/components/modals/SheetHandle';
+import { AppText } from '@/components/text/AppText';
+import { RADIUS, SPACING } from '@/constants/layout';
+import type { TimeInterval } from '@/constants/timescale/intervals';
+import { useTheme } from '@/context/theme/ThemeProvider';
+import { useTimeSpanFormatters } from '@/hooks/timescale/useTimeSpanFormatters';
+import { getTimePeriod } from '@/utils/timescale/timePeriod';
+
+import { PeriodDetails } from './PeriodDetails';
+
+const COLLAPSED_INDEX = 0;
+const EXPANDED_INDEX = 1;
+
+interface PeriodSheetProps {
+  interval: TimeInterval;
+  collapsedHeightRatio: number;
+  onSelect(interval: TimeInterval): void;
+  onClose(): void;
+}
+
+/** Unlike `Sheet`, this is part of its screen: it shares it with the chart, and expands to cover it. */
+export function PeriodSheet({
+  interval,
+  collapsedHeightRatio,
+  onSelect,
+  onClose,
+}: PeriodSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, floatingShadow } = useTheme();
+  const { formatSpan } = useTimeSpanFormatters();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      snapPoints={[`${collapsedHeightRatio * 100}%`, '100%']}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      // As one accessible element, the sheet would hide its controls from VoiceOver.
+      accessible={false}
+      onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
+      onClose={onClose}
+      handleComponent={SheetHandle}
+      backgroundStyle={[
+        styles.background,
+        { backgroundColor: colors.floating, boxShadow: floatingShadow },
+      ]}
+    >
+      <View style={styles.header}>
+        <View style={styles.headerText}>
+          <AppText variant="title" role="heading" isCompact numberOfLines={1} adjustsFontSizeToFit>
+            {interval.name}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" isCompact>
+            {formatSpan(interval)}
+          </AppText>
+        </View>
+        <IconButton
+          icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+          label={t(isExpanded ? 'timescale.sheet.collapse' : 'timescale.sheet.expand')}
+          onPress={() =>
+            sheetRef.current?.snapToIndex(isExpanded ? COLLAPSED_INDEX : EXPANDED_INDEX)
+          }
+        />
+        <IconButton
+          icon="close"
+          label={t('timescale.sheet.close', { name: interval.name })}
+          onPress={onClose}
+        />
+      </View>
+      <BottomSheetScrollView
+        key={interval.id}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+      >
+        <PeriodDetails period={getTimePeriod(interval)} onSelect={onSelect} />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg, borderRadius: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  headerText: { flex: 1 },
+});
