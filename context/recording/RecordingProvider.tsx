@@ -1,0 +1,51 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InterruptionDialog } from '@/components/recording/InterruptionDialog';
+import { useServices } from '@/context/services/ServicesContext';
+import { useShowToast } from '@/context/toast/ToastProvider';
+import { usePosition } from '@/hooks/position/usePosition';
+import { useRecorderState } from '@/hooks/recording/useRecorderState';
+
+/** Connects the recorder to the UI's life cycle, and shows its notices on every screen. */
+export function RecordingProvider({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const { appLifecycle, haptics, recorder } = useServices();
+  const showToast = useShowToast();
+  const isRecording = useRecorderState(({ session }) => session?.state === 'recording');
+  const hasUnsavedChanges = useRecorderState((state) => state.hasUnsavedChanges);
+  const isBackgroundDenied = usePosition(({ access }) => access?.isBackgroundGranted === false);
+
+  useEffect(() => {
+    function showFailure(): void {
+      showToast({ icon: 'alert-circle-outline', message: t('recording.checkFailed') });
+    }
+    recorder.recoverSession().catch(showFailure);
+    return appLifecycle.subscribe(() => {
+      recorder.enforceBackgroundPermission().catch(showFailure);
+    });
+  }, [appLifecycle, recorder, showToast, t]);
+
+  // Without background permission, the automatic screen lock would pause the recording.
+  useEffect(
+    () => (isRecording && isBackgroundDenied ? appLifecycle.keepScreenAwake() : undefined),
+    [appLifecycle, isRecording, isBackgroundDenied],
+  );
+
+  useEffect(() => {
+    if (!hasUnsavedChanges) return;
+    haptics.playFeedback('warning');
+    showToast({
+      icon: 'content-save-alert-outline',
+      message: t('recording.unsaved.title'),
+      detail: t('recording.unsaved.detail'),
+    });
+  }, [haptics, hasUnsavedChanges, showToast, t]);
+
+  return (
+    <>
+      {children}
+      <InterruptionDialog />
+    </>
+  );
+}

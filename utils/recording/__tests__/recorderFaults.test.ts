@@ -1,0 +1,128 @@
+import { startTestRecording } from '@/test/support/recorderHarness';
+import { createPoints, TRACK_START_MS } from '@/test/support/trackFixtures';
+
+const MINUTE_MS = 60_000;
+
+beforeEach(() => jest.useFakeTimers({ now: TRACK_START_MS }));
+
+async function recordAndKill(deviceState?) {
+  const harness = await startTestRecording(deviceState);
+  jest.advanceTimersByTime(8 * MINUTE_MS);
+  await harness.recorder.storeFixes(createPoints(0, 600));
+  harness.relaunch();
+  return harness;
+}
+
+const PAUSED_AT_600_M = {
+  state: 'paused',
+  interruption: 'terminated',
+  distanceM: expect.closeTo(600, 2),
+  durationMs: 8 * MINUTE_MS,
+};
+
+describe('a launch of the UI after a kill at 600 m', () => {
+  it('reopens paused when the task has stopped', async () => {
+    const harness = await recordAndKill();
+    await harness.locationSource.stopBackgroundTask();
+    jest.advanceTimersByTime(MINUTE_MS);
+
+    await harness.recorder.recoverSession();
+
+    expect(await harness.readSession()).toMatchObject(PAUSED_AT_600_M);
+  });
+
+  it('reopens paused when the task is registered but has been silent for an hour', async () => {
+    const harness = await recordAndKill();
+    jest.advanceTimersByTime(60 * MINUTE_MS);
+
+    await harness.recorder.recoverSession();
+
+    expect(await harness.readSession()).toMatchObject(PAUSED_AT_600_M);
+  });
+
+  it('keeps recording while the task runs', async () => {
+    const harness = await recordAndKill();
+
+    await harness.recorder.recoverSession();
+
+    expect(harness.getState().session.state).toBe('recording');
+  });
+});
+
+describe('the background task without a UI', () => {
+  it('continues the stored track', async () => {
+    const harness = await recordAndKill({ isForeground: false });
+
+    await harness.recorder.storeFixes(createPoints(612.5, 1000));
+
+    expect((await harness.readSession()).distanceM).toBeCloseTo(1000, 2);
+  });
+
+  it('counts neither the distance nor the time for which the phone was off', async () => {
+    const harness = await recordAndKill({ isForeground: false });
+    jest.advanceTimersByTime(120 * MINUTE_MS);
+
+    await harness.recorder.storeFixes(createPoints(9000, 9400));
+
+    expect(await harness.readSession()).toMatchObject({
+      distanceM: expect.closeTo(1000, 2),
+      durationMs: 8 * MINUTE_MS,
+    });
+  });
+
+  it('pauses when background location is not granted', async () => {
+    const harness = await recordAndKill({ isForeground: false });
+    harness.device.setState({ isBackgroundGranted: false });
+
+    await harness.recorder.storeFixes(createPoints(612.5, 1000));
+
+    expect(await harness.readSession()).toMatchObject({
+      ...PAUSED_AT_600_M,
+      interruption: 'backgrounded',
+    });
+  });
+
+  it('keeps the fixes that arrive while the database cannot be read', async () => {
+    const harness = await recordAndKill();
+    jest
+      .spyOn(harness.sessionRepository, 'findOpenSession')
+      .mockRejectedValueOnce(new Error('Locked'));
+    await expect(harness.recorder.storeFixes(createPoints(612.5, 700))).rejects.toThrow('Locked');
+
+    await harness.recorder.storeFixes(createPoints(712.5, 800));
+
+    expect(await harness.readPoints()).toHaveLength(createPoints(0, 800).length);
+  });
+});
+
+describe('a failed write', () => {
+  let harness;
+
+  beforeEach(async () => {
+    harness = await startTestRecording();
+    await harness.setReadOnly(true);
+    await harness.recorder.storeFixes(createPoints(0, 100));
+  });
+
+  it('is reported while recording continues', () => {
+    expect(harness.getState()).toMatchObject({
+      hasUnsavedChanges: true,
+      session: { state: 'recording', distanceM: expect.closeTo(100, 2) },
+    });
+  });
+
+  it('is repeated with the next point', async () => {
+    await harness.setReadOnly(false);
+
+    await harness.recorder.storeFixes(createPoints(112.5, 112.5));
+
+    expect(await harness.readPoints()).toHaveLength(10);
+    expect(harness.getState().hasUnsavedChanges).toBe(false);
+  });
+
+  it('leaves a session that could not be finished paused', async () => {
+    await expect(harness.recorder.finishSession([])).rejects.toThrow('readonly');
+
+    expect(harness.getState().session.state).toBe('paused');
+  });
+});
