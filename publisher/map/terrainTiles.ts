@@ -1,0 +1,51 @@
+import sharp from 'sharp';
+
+import { TERRAIN_TILE_SIZE_PX, TERRAIN_TILE_TEMPLATE } from '@/utils/walkPackage/packageLayout';
+
+import { mapConcurrently } from '../mapConcurrently';
+import { createTileRaster, sampleRaster, type TerrainModel } from '../terrain/terrainModel';
+import { formatTilePath, type TileCoverage, type TileId } from './tileCoverage';
+
+const TERRARIUM_OFFSET_M = 32_768;
+const TERRARIUM_UNITS_PER_METRE = 256;
+/**
+ * Heights are rounded to 1/8 m at zoom 12, and twice as coarsely at each lower zoom. That is a
+ * slope of 0.5% from one pixel to the next: too slight to show as terraces, and it compresses well.
+ */
+const HEIGHT_STEP_AT_ZOOM_0_M = 512;
+
+const PROBE_SIZE_PX = 32;
+/** The relief takes about this much of a tile to fade out beyond the data. */
+const PROBE_BUFFER_PX = 8;
+
+function isNearData(terrain: TerrainModel, tile: TileId): boolean {
+  const probe = createTileRaster(tile, PROBE_SIZE_PX, PROBE_BUFFER_PX);
+  return sampleRaster(terrain, probe).hasData.includes(1);
+}
+
+function encodeTile(terrain: TerrainModel, tile: TileId): Promise<Buffer> {
+  const { heightsM } = sampleRaster(terrain, createTileRaster(tile, TERRAIN_TILE_SIZE_PX));
+  const stepM = HEIGHT_STEP_AT_ZOOM_0_M / 2 ** tile.z;
+  const pixels = new Uint8Array(heightsM.length * 3);
+  for (let index = 0; index < heightsM.length; index++) {
+    const roundedM = Math.round(heightsM[index] / stepM) * stepM;
+    const value = (roundedM + TERRARIUM_OFFSET_M) * TERRARIUM_UNITS_PER_METRE;
+    pixels[index * 3] = value >> 16;
+    pixels[index * 3 + 1] = value >> 8;
+    pixels[index * 3 + 2] = value;
+  }
+  const raw = { width: TERRAIN_TILE_SIZE_PX, height: TERRAIN_TILE_SIZE_PX, channels: 3 } as const;
+  return sharp(pixels, { raw }).png({ adaptiveFiltering: true }).toBuffer();
+}
+
+export async function createTerrainTiles(
+  terrain: TerrainModel,
+  coverage: TileCoverage,
+): Promise<Record<string, Uint8Array>> {
+  const tiles = coverage.tilesByZoom.flat().filter((tile) => isNearData(terrain, tile));
+  const entries = await mapConcurrently(tiles, async (tile) => [
+    formatTilePath(TERRAIN_TILE_TEMPLATE, tile),
+    await encodeTile(terrain, tile),
+  ]);
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,125 @@
+import { calculateBoundingBox, expandBoundingBox } from '@/utils/geodesy/boundingBox';
+import { clamp } from '@/utils/geodesy/interpolate';
+import type { BoundingBox, LatLon } from '@/utils/geodesy/types';
+import { getRoutePointAt, type RouteIndex } from '@/utils/route/routeIndex';
+
+import { calculateTileWidthM, convertToMercator } from '../geometry/projections';
+import { calculateLongestSideM } from '../geometry/shapes';
+
+export interface TileId {
+  z: number;
+  x: number;
+  y: number;
+}
+
+/** The tiles of one kind that a package holds. */
+export interface TileCoverage {
+  minZoom: number;
+  maxZoom: number;
+  /** Indexed by zoom. */
+  tilesByZoom: TileId[][];
+}
+
+export interface MapExtent {
+  routeBounds: BoundingBox;
+  /** The area that has every level of detail. */
+  corridorBounds: BoundingBox;
+  terrainBounds: BoundingBox;
+  vectorCoverage: TileCoverage;
+  terrainCoverage: TileCoverage;
+}
+
+export const MAX_VECTOR_ZOOM = 14;
+/** About 23 m a pixel, which holds all the detail of a 50 m grid. */
+const MAX_TERRAIN_ZOOM = 12;
+const LOWEST_MIN_ZOOM = 5;
+const HIGHEST_MIN_ZOOM = 10;
+/** At the lowest zoom the route spans at most this part of a tile, so that it fits a mini-map. */
+const OVERVIEW_TILE_FRACTION = 0.3;
+
+const CORRIDOR_MARGIN_M = 2000;
+/** These margins fill a phone screen centred on the route. Terrain tiles are drawn half as wide. */
+const VECTOR_MARGIN_TILES = 1.35;
+const TERRAIN_MARGIN_TILES = 2;
+const MAX_MARGIN_M = 80_000;
+
+export function formatTilePath(template: string, { z, x, y }: TileId): string {
+  return template.replace('{z}', String(z)).replace('{x}', String(x)).replace('{y}', String(y));
+}
+
+function calculateMarginM(marginTiles: number, zoom: number, lat: number): number {
+  return Math.min(MAX_MARGIN_M, marginTiles * calculateTileWidthM(zoom, lat));
+}
+
+/** Lists the tiles within the margin of the route. */
+function listTiles(routeIndex: RouteIndex, z: number, marginTiles: number): TileId[] {
+  const { lat } = getRoutePointAt(routeIndex, 0);
+  const tileWidthM = calculateTileWidthM(z, lat);
+  const radius = calculateMarginM(marginTiles, z, lat) / tileWidthM;
+  const stepCount = Math.ceil((8 * routeIndex.lengthM) / tileWidthM);
+  const tiles = new Map<string, TileId>();
+  for (let step = 0; step <= stepCount; step++) {
+    const point = getRoutePointAt(routeIndex, (routeIndex.lengthM * step) / stepCount);
+    const [pointX, pointY] = convertToMercator(point).map((value) => value * 2 ** z);
+    for (let x = Math.floor(pointX - radius); x <= pointX + radius; x++) {
+      for (let y = Math.floor(pointY - radius); y <= pointY + radius; y++) {
+        const offsetX = clamp(pointX, x, x + 1) - pointX;
+        const offsetY = clamp(pointY, y, y + 1) - pointY;
+        if (Math.hypot(offsetX, offsetY) <= radius) {
+          tiles.set(`${x}/${y}`, { z, x, y });
+        }
+      }
+    }
+  }
+  return [...tiles.values()];
+}
+
+function createCoverage(
+  routeIndex: RouteIndex,
+  minZoom: number,
+  maxZoom: number,
+  marginTiles: number,
+): TileCoverage {
+  const tilesByZoom = Array.from({ length: maxZoom + 1 }, (_, z) =>
+    z < minZoom ? [] : listTiles(routeIndex, z, marginTiles),
+  );
+  return { minZoom, maxZoom, tilesByZoom };
+}
+
+export function calculateMapExtent(routePoints: LatLon[], routeIndex: RouteIndex): MapExtent {
+  const routeBounds = calculateBoundingBox(routePoints);
+  const { lat } = getRoutePointAt(routeIndex, 0);
+  const overviewZoom = Math.log2(
+    (OVERVIEW_TILE_FRACTION * calculateTileWidthM(0, lat)) / calculateLongestSideM(routeBounds),
+  );
+  const minZoom = clamp(Math.floor(overviewZoom), LOWEST_MIN_ZOOM, HIGHEST_MIN_ZOOM);
+  const terrainMarginM = calculateMarginM(TERRAIN_MARGIN_TILES + 1, minZoom + 1, lat);
+  return {
+    routeBounds,
+    corridorBounds: expandBoundingBox(routeBounds, CORRIDOR_MARGIN_M),
+    terrainBounds: expandBoundingBox(routeBounds, terrainMarginM),
+    vectorCoverage: createCoverage(routeIndex, minZoom, MAX_VECTOR_ZOOM, VECTOR_MARGIN_TILES),
+    terrainCoverage: createCoverage(
+      routeIndex,
+      minZoom + 1,
+      MAX_TERRAIN_ZOOM,
+      TERRAIN_MARGIN_TILES,
+    ),
+  };
+}
+
+/** True if `bounds` touches a tile at `zoom`. Higher zooms cover a subset of that area. */
+export function intersectsCoverage(
+  coverage: TileCoverage,
+  zoom: number,
+  [west, south, east, north]: BoundingBox,
+): boolean {
+  const z = Math.max(zoom, coverage.minZoom);
+  const [left, top] = convertToMercator({ lat: north, lon: west }).map((v) =>
+    Math.floor(v * 2 ** z),
+  );
+  const [right, bottom] = convertToMercator({ lat: south, lon: east }).map((v) => v * 2 ** z);
+  return coverage.tilesByZoom[z].some(
+    ({ x, y }) => x >= left && x <= right && y >= top && y <= bottom,
+  );
+}

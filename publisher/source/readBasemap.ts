@@ -1,0 +1,41 @@
+import { existsSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { readGeoJson } from '../formats/readGeoJson';
+import type { IssueLog } from '../IssueLog';
+import { createMapFeatures, type MapFeature } from '../map/mapFeatures';
+import { intersectsCoverage, type TileCoverage } from '../map/tileCoverage';
+
+const FILE_NAMES = ['basemap.geojson', 'basemap.geojsonseq'].flatMap((name) => [
+  name,
+  `${name}.gz`,
+]);
+
+export function findBasemapPath(sourceDirectory: string, log: IssueLog): string | null {
+  const paths = FILE_NAMES.map((name) => join(sourceDirectory, name)).filter(existsSync);
+  for (const path of paths.slice(1)) {
+    log.addError({ path }, `${basename(paths[0])} is also a base map. Keep only one of the two.`);
+  }
+  return paths[0] ?? null;
+}
+
+/** Returns the features of each coverage. The rest of the file is never held in memory. */
+export async function readBasemap(
+  path: string | null,
+  coverages: TileCoverage[],
+  log: IssueLog,
+): Promise<MapFeature[][]> {
+  const featureLists = coverages.map((): MapFeature[] => []);
+  if (path) {
+    await readGeoJson(path, log, ({ shape, values }) => {
+      for (const feature of createMapFeatures(shape, values)) {
+        coverages.forEach((coverage, index) => {
+          if (intersectsCoverage(coverage, feature.minZoom, feature.bounds)) {
+            featureLists[index].push(feature);
+          }
+        });
+      }
+    });
+  }
+  return featureLists;
+}
