@@ -1,3 +1,4 @@
+import { calculatePairExtent } from '@/utils/geodesy/pairExtent';
 import type { BoundingBox, LatLon } from '@/utils/geodesy/types';
 
 // The loops index their arrays, because iterators and destructuring cost several times more per
@@ -6,32 +7,24 @@ import type { BoundingBox, LatLon } from '@/utils/geodesy/types';
 /** A GeoJSON linear ring of [lon, lat] vertices. */
 export type Ring = [lon: number, lat: number][];
 
-export interface RingMeasurements {
-  bounds: BoundingBox;
-  /** In square degrees, so comparable only between rings at about one latitude. */
-  area: number;
+export function measureRing(ring: Ring): { bounds: BoundingBox; area: number } {
+  return { bounds: calculateRingBounds(ring), area: calculateRingArea(ring) };
 }
 
-export function measureRing(ring: Ring): RingMeasurements {
-  let [previousLon, previousLat] = ring[ring.length - 1];
-  let west = previousLon;
-  let east = previousLon;
-  let south = previousLat;
-  let north = previousLat;
+export function calculateRingBounds(ring: Ring): BoundingBox {
+  return calculatePairExtent(ring, 0, ring.length - 1);
+}
+
+/** Returns the area in square degrees, which is comparable only between rings at one latitude. */
+export function calculateRingArea(ring: Ring): number {
   let doubleArea = 0;
+  let previous = ring[ring.length - 1];
   for (let index = 0; index < ring.length; index++) {
     const vertex = ring[index];
-    const lon = vertex[0];
-    const lat = vertex[1];
-    if (lon < west) west = lon;
-    else if (lon > east) east = lon;
-    if (lat < south) south = lat;
-    else if (lat > north) north = lat;
-    doubleArea += (lon - previousLon) * (lat + previousLat);
-    previousLon = lon;
-    previousLat = lat;
+    doubleArea += (vertex[0] - previous[0]) * (vertex[1] + previous[1]);
+    previous = vertex;
   }
-  return { bounds: [west, south, east, north], area: Math.abs(doubleArea) / 2 };
+  return Math.abs(doubleArea) / 2;
 }
 
 /** Counts the edges that cross a ray cast east from the position (the even-odd rule). */

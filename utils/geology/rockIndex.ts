@@ -3,13 +3,15 @@ import Flatbush from 'flatbush';
 import type { LatLon } from '@/utils/geodesy/types';
 import type { RockUnit } from '@/utils/walkPackage/contentSchemas';
 
-import { isInsideRing, measureRing, type Ring, type RingMeasurements } from './ring';
+import { calculateRingArea, calculateRingBounds, isInsideRing, type Ring } from './ring';
 
 /** One polygon of a rock unit. */
-interface Outcrop<Rock> extends RingMeasurements {
+interface Outcrop<Rock> {
   rock: Rock;
   boundary: Ring;
   holes: Ring[];
+  /** Calculated on first use, because it only ranks outcrops that overlap. */
+  area?: number;
 }
 
 export interface RockIndex<Rock> {
@@ -24,12 +26,12 @@ export function createRockIndex<Rock extends Pick<RockUnit, 'polygon'>>(
   const outcrops = rockUnits.flatMap((rock) => {
     const { polygon } = rock;
     const parts = polygon.type === 'Polygon' ? [polygon.coordinates] : polygon.coordinates;
-    return parts.map(([boundary, ...holes]) => createOutcrop(rock, boundary, holes));
+    return parts.map((rings) => ({ rock, boundary: rings[0], holes: rings.slice(1) }));
   });
   if (outcrops.length === 0) return { outcrops, tree: null };
 
   const tree = new Flatbush(outcrops.length);
-  for (const { bounds } of outcrops) tree.add(...bounds);
+  for (const { boundary } of outcrops) tree.add(...calculateRingBounds(boundary));
   tree.finish();
   return { outcrops, tree };
 }
@@ -39,14 +41,16 @@ export function findRockUnit<Rock>(index: RockIndex<Rock>, position: LatLon): Ro
   const { lat, lon } = position;
   const candidates = (index.tree?.search(lon, lat, lon, lat) ?? [])
     .map((outcropIndex) => index.outcrops[outcropIndex])
-    .sort((first, second) => first.area - second.area);
+    .sort((first, second) => getArea(first) - getArea(second));
   return candidates.find((outcrop) => isInsideOutcrop(outcrop, position))?.rock ?? null;
 }
 
-function createOutcrop<Rock>(rock: Rock, boundary: Ring, holes: Ring[]): Outcrop<Rock> {
-  const holeArea = holes.reduce((total, hole) => total + measureRing(hole).area, 0);
-  const { bounds, area } = measureRing(boundary);
-  return { rock, boundary, holes, bounds, area: area - holeArea };
+function getArea(outcrop: Outcrop<unknown>): number {
+  outcrop.area ??= outcrop.holes.reduce(
+    (area, hole) => area - calculateRingArea(hole),
+    calculateRingArea(outcrop.boundary),
+  );
+  return outcrop.area;
 }
 
 function isInsideOutcrop({ boundary, holes }: Outcrop<unknown>, position: LatLon): boolean {

@@ -2,33 +2,21 @@ import { calculateTurnDeg } from '@/utils/geodesy/bearing';
 import {
   calculateBearingDeg,
   calculateDistanceM,
-  calculateMetresPerDegreeOfLongitude,
   calculateSegmentLengthM,
-  METRES_PER_DEGREE_OF_LATITUDE,
 } from '@/utils/geodesy/distance';
 import { clamp, interpolate } from '@/utils/geodesy/interpolate';
 import type { LatLon } from '@/utils/geodesy/types';
 import type { RouteLine } from '@/utils/walkPackage/contentSchemas';
 
 import { findLastIndexAtMost } from './binarySearch';
-import {
-  createPolyline,
-  findLocalMinima,
-  findNearestProjection,
-  type PlanePoint,
-  type Polyline,
-} from './polyline';
+import { createPolyline, findLocalMinima, findNearestProjection, type Polyline } from './polyline';
 
 export interface RouteIndex {
   lengthM: number;
-  /** The [lat, lon] pair of each vertex. Consecutive vertices are distinct. */
-  coords: RouteLine['coords'];
-  /** `coords` as objects, converted on first use because the lookups do not need them. */
+  /** Consecutive vertices are distinct. Built on first use, because the lookups do not need them. */
   readonly vertices: LatLon[];
   /** The distance along the route to each vertex. */
   distancesAlongM: number[];
-  /** The east-west scale of the equirectangular plane in which `polyline` is searched. */
-  metresPerDegreeOfLongitude: number;
   polyline: Polyline;
 }
 
@@ -51,11 +39,7 @@ const MAX_TURN_WITHIN_PASS_DEG = 90;
 /** `routeLines` must be in walking order. */
 export function createRouteIndex(routeLines: Pick<RouteLine, 'coords'>[]): RouteIndex {
   let previous = routeLines[0].coords[0];
-  const [middleLat] = routeLines[routeLines.length >> 1].coords[0];
-  const metresPerDegreeOfLongitude = calculateMetresPerDegreeOfLongitude(middleLat);
   const coords = [previous];
-  const xs = [previous[1] * metresPerDegreeOfLongitude];
-  const ys = [previous[0] * METRES_PER_DEGREE_OF_LATITUDE];
   const distancesAlongM = [0];
   let lengthM = 0;
   for (const routeLine of routeLines) {
@@ -67,8 +51,6 @@ export function createRouteIndex(routeLines: Pick<RouteLine, 'coords'>[]): Route
       lengthM += segmentLengthM;
       coords.push(vertex);
       distancesAlongM.push(lengthM);
-      xs.push(vertex[1] * metresPerDegreeOfLongitude);
-      ys.push(vertex[0] * METRES_PER_DEGREE_OF_LATITUDE);
       previous = vertex;
     }
   }
@@ -77,22 +59,17 @@ export function createRouteIndex(routeLines: Pick<RouteLine, 'coords'>[]): Route
   let vertices: LatLon[] | undefined;
   return {
     lengthM,
-    coords,
     get vertices(): LatLon[] {
       vertices ??= coords.map(convertToLatLon);
       return vertices;
     },
     distancesAlongM,
-    metresPerDegreeOfLongitude,
-    polyline: createPolyline(xs, ys),
+    polyline: createPolyline(coords),
   };
 }
 
 export function findNearestRoutePoint(index: RouteIndex, position: LatLon): RouteMatch {
-  const { segmentIndex, fraction } = findNearestProjection(
-    index.polyline,
-    convertToPlane(index, position),
-  );
+  const { segmentIndex, fraction } = findNearestProjection(index.polyline, position);
   return createMatch(index, segmentIndex, fraction, position);
 }
 
@@ -102,8 +79,8 @@ function findLocallyNearestPoints(
   position: LatLon,
   radiusM: number,
 ): RouteMatch[] {
-  return findLocalMinima(index.polyline, convertToPlane(index, position), radiusM).map(
-    ({ segmentIndex, fraction }) => createMatch(index, segmentIndex, fraction, position),
+  return findLocalMinima(index.polyline, position, radiusM).map(({ segmentIndex, fraction }) =>
+    createMatch(index, segmentIndex, fraction, position),
   );
 }
 
@@ -144,17 +121,13 @@ function isSamePass(earlier: RouteMatch, later: RouteMatch): boolean {
   );
 }
 
-function convertToPlane(index: RouteIndex, { lat, lon }: LatLon): PlanePoint {
-  return { x: lon * index.metresPerDegreeOfLongitude, y: lat * METRES_PER_DEGREE_OF_LATITUDE };
-}
-
 function convertToLatLon(pair: [lat: number, lon: number]): LatLon {
   return { lat: pair[0], lon: pair[1] };
 }
 
 function createPoint(index: RouteIndex, segmentIndex: number, fraction: number): RoutePoint {
-  const start = convertToLatLon(index.coords[segmentIndex]);
-  const end = convertToLatLon(index.coords[segmentIndex + 1]);
+  const start = convertToLatLon(index.polyline.coords[segmentIndex]);
+  const end = convertToLatLon(index.polyline.coords[segmentIndex + 1]);
   const { distancesAlongM } = index;
   return {
     lat: interpolate(start.lat, end.lat, fraction),
@@ -175,5 +148,6 @@ function createMatch(
   position: LatLon,
 ): RouteMatch {
   const point = createPoint(index, segmentIndex, fraction);
-  return { ...point, offsetM: calculateDistanceM(position, point) };
+  const { lat, lon, distanceAlongM, bearingDeg } = point;
+  return { lat, lon, distanceAlongM, bearingDeg, offsetM: calculateDistanceM(position, point) };
 }
