@@ -16,11 +16,18 @@ export type OverlayLayer =
   | Omit<LineLayerSpecification, 'source'>
   | Omit<SymbolLayerSpecification, 'source'>;
 
-/** A GeoJSON source with its layers. A renderer sends it to the map only when its reference changes. */
+/**
+ * A GeoJSON source with its layers. A renderer sends it to the map only when its reference changes.
+ * For one `id`, the layer ids and `beforeLayerId` never change.
+ */
 export interface MapOverlay {
   id: string;
   data: FeatureCollection;
   layers: OverlayLayer[];
+  /** The layer of the base style below which `layers` are inserted. */
+  beforeLayerId: string;
+  /** Whether `onPress` reports this overlay's features. */
+  isPressable?: boolean;
 }
 
 export interface MapPadding {
@@ -30,10 +37,18 @@ export interface MapPadding {
   left: number;
 }
 
-/** A renderer moves the map when the reference changes. Without `zoom`, the zoom is kept. */
+/**
+ * A renderer moves the map when the reference changes. The map keeps its zoom when `zoom` is absent
+ * or equals that of the previous camera, so following a position does not undo the user's zoom.
+ */
 export type MapCamera =
   | { bounds: BoundingBox; padding?: MapPadding }
   | { center: LatLon; zoom?: number; padding?: MapPadding };
+
+export interface MapViewport {
+  bounds: BoundingBox;
+  zoom: number;
+}
 
 export interface MapRendererProps {
   baseStyle: StyleSpecification;
@@ -41,11 +56,16 @@ export interface MapRendererProps {
   /** Bundled PNG assets by `icon-image` name. */
   icons: Record<string, number>;
   camera: MapCamera;
+  /** Read on mount only: the map opens here, and follows `camera` from its next change. */
+  initialCamera?: MapCamera;
+  minZoom?: number;
   interactive: boolean;
-  /** `features` are the overlay features within a thumb's reach of `position`. */
+  /** `features` are those of pressable overlays within a thumb's reach of `position`. */
   onPress?(position: LatLon, features: Feature[]): void;
   /** Called when a gesture moves the map's centre, and not when it only zooms. */
   onUserPan?(): void;
+  /** Called when the map has stopped moving. */
+  onViewportChange?(viewport: MapViewport): void;
 }
 
 export type MapRenderer = ComponentType<MapRendererProps>;

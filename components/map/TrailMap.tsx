@@ -1,0 +1,130 @@
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BackButton } from '@/components/buttons/BackButton';
+import { IconButton } from '@/components/buttons/IconButton';
+import { TimescaleButton } from '@/components/buttons/TimescaleButton';
+import { MAP_COLORS } from '@/constants/colors/mapColors';
+import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/theme/ThemeProvider';
+import { useIsNarrowWindow } from '@/hooks/map/useIsNarrowWindow';
+import type { MarkerLayers } from '@/hooks/map/useMarkerLayers';
+
+import { FollowingMap, type FollowingMapProps } from './FollowingMap';
+import { MAP_CREDIT_CLEARANCE } from './MapCredit';
+import { LayersSheet } from './markers/LayersSheet';
+import { MarkerCard } from './markers/MarkerCard';
+import { GpsStatusChip } from './position/GpsStatusChip';
+import { OffRouteBanner } from './position/OffRouteBanner';
+
+interface TrailMapProps extends FollowingMapProps {
+  markerLayers: MarkerLayers;
+  bottomInset: number;
+  title: ReactNode;
+  /** Shown below the title. */
+  prompt?: ReactNode;
+  /** Shown in the bottom left corner. */
+  control: ReactNode;
+}
+
+/** What Route Map and Geology Map share: the map, the controls over it and the marker sheets. */
+export function TrailMap({
+  markerLayers,
+  overlays = [],
+  title,
+  prompt,
+  control,
+  ...mapProps
+}: TrailMapProps): ReactElement {
+  const { walk, view, bottomInset } = mapProps;
+  const { t } = useTranslation();
+  const { statusBarScrim } = MAP_COLORS[useTheme().scheme];
+  const insets = useSafeAreaInsets();
+  const creditClearance = MAP_CREDIT_CLEARANCE[useIsNarrowWindow() ? 'narrow' : 'regular'];
+  const isFocused = useIsFocused();
+  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  const canRecentre = view.canFollow && !view.isFollowing;
+
+  function closeMarkerCard(): void {
+    markerLayers.clearSelection();
+    view.endFocus();
+  }
+
+  return (
+    <View style={styles.container}>
+      <FollowingMap {...mapProps} overlays={[...overlays, ...markerLayers.overlays]} />
+      <LinearGradient
+        colors={statusBarScrim}
+        style={[styles.statusBarScrim, { height: insets.top + SPACING.lg }]}
+      />
+      <View
+        style={[
+          styles.controls,
+          { paddingTop: insets.top + SPACING.sm, paddingBottom: bottomInset + creditClearance },
+        ]}
+      >
+        <View style={styles.topRow}>
+          <BackButton variant="floating" />
+          {title}
+          <IconButton
+            icon="layers-outline"
+            label={t('mapControls.layers')}
+            variant="floating"
+            onPress={() => setIsLayersSheetOpen(true)}
+          />
+        </View>
+        <OffRouteBanner />
+        <GpsStatusChip />
+        {prompt}
+        <View style={styles.bottomRow}>
+          <View style={styles.leftColumn}>{control}</View>
+          <View style={styles.rightColumn}>
+            <IconButton
+              icon={canRecentre ? 'crosshairs-gps' : 'fit-to-screen-outline'}
+              label={t(canRecentre ? 'mapControls.recentre' : 'mapControls.showRoute')}
+              variant="floating"
+              color={canRecentre ? 'walker' : 'text'}
+              onPress={canRecentre ? view.followWalker : view.showOverview}
+            />
+            <TimescaleButton />
+          </View>
+        </View>
+      </View>
+      {isLayersSheetOpen && (
+        <LayersSheet layers={markerLayers} onClose={() => setIsLayersSheetOpen(false)} />
+      )}
+      {isFocused && markerLayers.selectedMarker && (
+        <MarkerCard walk={walk} marker={markerLayers.selectedMarker} onClose={closeMarkerCard} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
+  controls: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  bottomRow: { flex: 1, flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+  leftColumn: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  rightColumn: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,140 @@
+import type { Feature } from 'geojson';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { StackRoutes } from '@/app/routes';
+import { RockUnitSheet } from '@/components/geology/RockUnitSheet';
+import { MAP_PANEL_OVERLAP } from '@/components/map/MapPanel';
+import { MapTitle } from '@/components/map/MapTitle';
+import { TrailMap } from '@/components/map/TrailMap';
+import { WalkContentBoundary } from '@/components/walk/WalkContentBoundary';
+import { SPACING } from '@/constants/layout';
+import { GEOLOGY_ZOOM, MAP_SHEET_HEIGHT_RATIO } from '@/constants/map';
+import { useTheme } from '@/context/theme/ThemeProvider';
+import { useMapView } from '@/hooks/map/useMapView';
+import { useMarkerLayers } from '@/hooks/map/useMarkerLayers';
+import { useActiveWalk } from '@/hooks/position/useActiveWalk';
+import { useLocationWatch } from '@/hooks/position/useLocationWatch';
+import type { LatLon } from '@/utils/geodesy/types';
+import { findRockUnit } from '@/utils/geology/rockIndex';
+import { findRockFocus } from '@/utils/mapStyle/framing';
+import type { MarkerCategory } from '@/utils/mapStyle/mapFeatures';
+import {
+  createRockOutlineOverlay,
+  createRocksOverlay,
+} from '@/utils/mapStyle/overlays/rockOverlays';
+import { getWalkSpatialIndex } from '@/utils/position/walkSpatialIndex';
+import { usePositionStore } from '@/context/position/PositionContext';
+import { WAYPOINT_TYPES, type RockUnit } from '@/utils/walkPackage/contentSchemas';
+import type { WalkContent } from '@/utils/walkPackage/packageSchema';
+
+import { GeologyKey } from './GeologyKey';
+import { GeologyPanel } from './GeologyPanel';
+
+/** Industrial history stays on, because it follows the rocks. */
+const INITIALLY_HIDDEN_CATEGORIES: MarkerCategory[] = [...WAYPOINT_TYPES, 'selfie'];
+
+/** `unmapped` is a press outside every polygon. */
+type RockSelection = RockUnit | 'unmapped' | null;
+
+export function GeologyMapScreen({ walkId }: StackRoutes['GeologyMap']): ReactElement {
+  return (
+    <WalkContentBoundary walkId={walkId}>
+      {(walk) => <GeologyMap walk={walk} />}
+    </WalkContentBoundary>
+  );
+}
+
+function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
+  useActiveWalk(walk);
+  useLocationWatch();
+  const { t } = useTranslation();
+  const { scheme } = useTheme();
+  const { stateStore } = usePositionStore();
+  const { height: windowHeight } = useWindowDimensions();
+  const view = useMapView(walk.manifest.details.bbox, true);
+  const markerLayers = useMarkerLayers(walk, INITIALLY_HIDDEN_CATEGORIES);
+  const [selection, setSelection] = useState<RockSelection>(null);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const isUnmapped = selection === 'unmapped';
+  const rockUnit = isUnmapped ? null : selection;
+  const sheetOverhang = Math.max(0, windowHeight * MAP_SHEET_HEIGHT_RATIO - panelHeight);
+  const coveredHeight = MAP_PANEL_OVERLAP + sheetOverhang + SPACING.xl;
+
+  const rocksOverlay = useMemo(() => createRocksOverlay(walk.rockUnits, scheme), [walk, scheme]);
+  const outlineOverlays = useMemo(
+    () => (rockUnit ? [createRockOutlineOverlay(rockUnit, scheme)] : []),
+    [rockUnit, scheme],
+  );
+
+  function selectRock(selectedUnit: RockUnit, position: LatLon): void {
+    markerLayers.clearSelection();
+    setSelection(selectedUnit);
+    view.focusPosition(position, coveredHeight);
+  }
+
+  function closeRockSheet(): void {
+    setSelection(null);
+    view.endFocus();
+  }
+
+  function handlePress(position: LatLon, features: Feature[]): void {
+    if (markerLayers.selectPressedMarker(position, features)) {
+      setSelection(null);
+      view.focusPosition(position, coveredHeight);
+      return;
+    }
+    const pressedUnit = findRockUnit(getWalkSpatialIndex(walk).rockIndex, position);
+    if (pressedUnit) selectRock(pressedUnit, position);
+    else setSelection('unmapped');
+  }
+
+  return (
+    <View style={styles.screen}>
+      <TrailMap
+        walk={walk}
+        variant="geology"
+        view={view}
+        followZoom={GEOLOGY_ZOOM}
+        overlays={[rocksOverlay, ...outlineOverlays]}
+        markerLayers={markerLayers}
+        bottomInset={rockUnit ? coveredHeight : MAP_PANEL_OVERLAP}
+        onPress={handlePress}
+        title={
+          <MapTitle
+            title={t(isUnmapped ? 'geologyMap.noRock' : 'geologyMap.title')}
+            detail={t(isUnmapped ? 'geologyMap.noRockHint' : 'geologyMap.hint')}
+          />
+        }
+        control={
+          <GeologyKey
+            walk={walk}
+            onSelect={(unit) => selectRock(unit, findRockFocus(walk, unit))}
+          />
+        }
+      />
+      <GeologyPanel
+        walk={walk}
+        onSelectRock={(unit) =>
+          selectRock(unit, stateStore.getState().fix ?? findRockFocus(walk, unit))
+        }
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+      />
+      {rockUnit && (
+        <RockUnitSheet
+          walk={walk}
+          rockUnit={rockUnit}
+          hasBackdrop={false}
+          maxHeightRatio={MAP_SHEET_HEIGHT_RATIO}
+          onClose={closeRockSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,14 @@
+export const MIN_ZOOM = 3;
+export const MAX_ZOOM = 17.5;
+/** About 800 m across a phone: near enough to take the right path at a fork. */
+export const WALKING_ZOOM = 14.5;
+/** About 2.5 km across a phone, which shows several rock units. */
+export const GEOLOGY_ZOOM = 13;
+
+export const CAMERA_ANIMATION_MS = 600;
+
+/** The PNG files in `assets/map` have this many pixels for each point on the screen. */
+export const ICON_PIXEL_RATIO = 3;
+
+/** The largest share of the window that a sheet covers while the map stays in use behind it. */
+export const MAP_SHEET_HEIGHT_RATIO = 0.54;
