@@ -11,7 +11,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   WalkDetail: { walkId: string };
   RouteMap: { walkId: string; stageIndex?: number };
-  GeologyMap: { walkId: string; rockUnitId?: string };
+  GeologyMap: { walkId: string };
   PhotoGuide: { walkId: string; mode: 'trail' | 'virtual' };
   Selfie: { walkId: string; selfieSpotId: string };
   Timescale: { periodId?: string } | undefined;
