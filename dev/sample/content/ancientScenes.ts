@@ -1,0 +1,25 @@
+import type { AncientEnvironment } from '../pictures/types';
+
+export const ANCIENT_SCENE_TITLES: Record<AncientEnvironment, string> = {
+  volcanicArc: 'Beneath the volcanoes',
+  seaFloorLava: 'Lava on the sea floor',
+  cambrianShore: 'A Cambrian shore',
+  cambrianSea: 'A Cambrian sea',
+  stagnantSea: 'A still, dark sea floor',
+  graptoliteSea: 'The graptolite sea',
+  silurianShore: 'Near the Silurian shore',
+  silurianSea: 'A warm, shallow sea',
+  silurianReef: 'A tropical reef',
+  muddyShelf: 'A quiet, muddy shelf',
+  coastalMudflat: 'The first plants on the mudflats',
+  devonianRiver: 'A river of armoured fishes',
+  coalSwamp: 'The coal forest',
+  carboniferousRiverPlain: 'A drying river plain',
+  flashFloodFans: 'Flash floods in the desert',
+  desertDunes: 'A sea of sand',
+  braidedRiver: 'A desert river',
+  triassicRiverPlain: 'Reptiles by the river',
+  saltLake: 'Salt lakes on a red plain',
+  jurassicSea: 'The sea returns',
+  iceAgeRiver: 'An Ice Age river',
+};
