@@ -1,5 +1,5 @@
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calculateDistanceM } from '@/utils/geodesy/distance';
 import { createPath, createWalk, getPosition } from '@/utils/position/__tests__/positionFixtures';
