@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Section } from '@/components/layout/Section';
 import { Figure } from '@/components/text/Figure';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useFormatters } from '@/hooks/format/useFormatters';
 import type { WalkListing } from '@/utils/catalogue/walkListings';
-
-import { DetailSection } from './DetailSection';
 
 export function PackageSection({ listing }: { listing: WalkListing }): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export function PackageSection({ listing }: { listing: WalkListing }): ReactElem
   const { formatBytes } = useFormatters();
   const { details, entry, installedWalk } = listing;
   return (
-    <DetailSection title={t('walkDetail.package.title')}>
+    <Section title={t('walkDetail.package.title')}>
       <View style={[styles.card, { backgroundColor: colors.surface }]}>
         {entry && (
           <Figure {...formatBytes(entry.packageBytes)} label={t('walkDetail.package.size')} />
@@ -29,7 +28,7 @@ export function PackageSection({ listing }: { listing: WalkListing }): ReactElem
         )}
         <Figure value={String(details.version)} label={t('walkDetail.package.version')} />
       </View>
-    </DetailSection>
+    </Section>
   );
 }
 

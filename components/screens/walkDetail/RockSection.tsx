@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { RockKey } from '@/components/charts/RockKey';
 import { RockProfileChart } from '@/components/charts/RockProfileChart';
+import { SectionHeading } from '@/components/text/SectionHeading';
+import { SPACING } from '@/constants/layout';
 import { useAgeFormatters } from '@/hooks/format/useAgeFormatters';
 import type { RockProfile } from '@/utils/walkPackage/contentSchemas';
-
-import { DetailSection } from './DetailSection';
 
 const CHART_HEIGHT = 80;
 
@@ -19,12 +20,17 @@ export function RockSection({ profile }: { profile: RockProfile }): ReactElement
     ageTopMa: Math.min(...rocks.map((rock) => rock.ageTopMa)),
   };
   return (
-    <DetailSection
-      title={t('walkDetail.rocks')}
-      detail={rocks.length > 0 ? formatShortAgeRange(ageRange) : undefined}
-    >
+    <View style={styles.section}>
+      <SectionHeading
+        title={t('walkDetail.rocks')}
+        detail={rocks.length > 0 ? formatShortAgeRange(ageRange) : undefined}
+      />
       <RockProfileChart profile={profile} height={CHART_HEIGHT} />
       <RockKey rocks={rocks} />
-    </DetailSection>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+});

@@ -6,14 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { TouchTarget } from '@/components/buttons/TouchTarget';
 import { LineOutline } from '@/components/charts/LineOutline';
 import { Icon } from '@/components/icons/Icon';
+import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { formatGridReference } from '@/utils/geodesy/gridReference';
 import type { LatLon } from '@/utils/geodesy/types';
 import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
-
-import { DetailSection } from './DetailSection';
 
 const OUTLINE_SIZE = 112;
 
@@ -34,7 +33,7 @@ export function RouteSection({ details, isInstalled }: RouteSectionProps): React
   );
 
   return (
-    <DetailSection title={t('walkDetail.route.title')}>
+    <Section title={t('walkDetail.route.title')}>
       <View style={styles.row}>
         {isInstalled ? (
           <TouchTarget
@@ -58,7 +57,7 @@ export function RouteSection({ details, isInstalled }: RouteSectionProps): React
           {!isCircular && <RouteEnd label={t('walkDetail.route.finish')} position={finish} />}
         </View>
       </View>
-    </DetailSection>
+    </Section>
   );
 }
 

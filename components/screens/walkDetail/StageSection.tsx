@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
+import { Section } from '@/components/layout/Section';
 import { LinkRow } from '@/components/listItems/LinkRow';
 import { ListRow } from '@/components/listItems/ListRow';
 import { AppText } from '@/components/text/AppText';
@@ -11,8 +12,6 @@ import { RADIUS } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useFormatters } from '@/hooks/format/useFormatters';
 import type { Stage, WalkDetails } from '@/utils/walkPackage/catalogueSchema';
-
-import { DetailSection } from './DetailSection';
 
 const COLLAPSED_STAGE_COUNT = 5;
 
@@ -29,7 +28,7 @@ export function StageSection({ details, isInstalled }: StageSectionProps): React
   const visibleStages = isExpanded ? stages : stages.slice(0, COLLAPSED_STAGE_COUNT);
 
   return (
-    <DetailSection title={t('walkDetail.stages.title')}>
+    <Section title={t('walkDetail.stages.title')}>
       <View>
         {visibleStages.map((stage, stageIndex) => (
           <StageRow
@@ -51,7 +50,7 @@ export function StageSection({ details, isInstalled }: StageSectionProps): React
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </DetailSection>
+    </Section>
   );
 }
 

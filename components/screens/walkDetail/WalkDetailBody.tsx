@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/feedback/Banner';
 import { IllustrationGallery } from '@/components/geology/IllustrationGallery';
+import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/text/AppText';
 import { useWalkContent } from '@/hooks/walks/useWalkContent';
 import type { WalkListing } from '@/utils/catalogue/walkListings';
 
-import { DetailSection } from './DetailSection';
 import { DownloadNotice } from './DownloadNotice';
 import { FeatureBadges } from './FeatureBadges';
 import { PackageSection } from './PackageSection';
@@ -37,9 +37,9 @@ export function WalkDetailBody({ listing }: { listing: WalkListing }): ReactElem
       <RouteSection details={details} isInstalled={isInstalled} />
       {details.stages.length > 0 && <StageSection details={details} isInstalled={isInstalled} />}
       {walk && walk.manifest.illustrationIds.length > 0 && (
-        <DetailSection title={t('walkDetail.illustrations')}>
+        <Section title={t('walkDetail.illustrations')}>
           <IllustrationGallery walk={walk} illustrationIds={walk.manifest.illustrationIds} />
-        </DetailSection>
+        </Section>
       )}
       <PackageSection listing={listing} />
     </>
