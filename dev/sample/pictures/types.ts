@@ -1,9 +1,9 @@
 /**
  * Input data of the sample pictures. Each drawing function returns an SVG document:
  *
- * - `view/drawView.ts`: `drawView(scene)`, square, and `drawCover(scene)`, 1600 x 1000
+ * - `view/drawView.ts`: `drawView(scene)`, 1000 x 1000, and `drawCover(scene)`, 1600 x 1000
  * - `ancient/drawAncientScene.ts`: `drawAncientScene(environment, seed)`, 1280 x 720
- * - `section/drawCrossSection.ts`: `drawCrossSection(section)`, 1400 x 1050
+ * - `section/drawCrossSection.ts`: `drawCrossSection(section)`, 1400 wide
  * - `organisms/drawOverlay.ts`: `drawOverlay(organism)`, transparent, 1000 wide
  * - `writePictures.ts`: `writePictures(jobs, onProgress)` rasterises the documents
  */
@@ -14,35 +14,48 @@ export type PathSurface = 'earth' | 'gravel' | 'grass' | 'lane';
 export type Side = 'left' | 'right';
 
 /** The land cover around the camera. `hilltop` is open turf; `heath` has heather and gorse. */
-export type Setting = 'pasture' | 'arable' | 'orchard' | 'hilltop' | 'heath' | 'wood' | 'village';
+export const SETTINGS = [
+  'pasture',
+  'arable',
+  'orchard',
+  'hilltop',
+  'heath',
+  'wood',
+  'village',
+] as const;
+export type Setting = (typeof SETTINGS)[number];
 
 /** A structure across the route. `steps` climb; `footbridge` includes its stream. */
-export type CrossingKind = 'gate' | 'kissingGate' | 'stile' | 'footbridge' | 'steps';
+export const CROSSING_KINDS = ['gate', 'kissingGate', 'stile', 'footbridge', 'steps'] as const;
+export type CrossingKind = (typeof CROSSING_KINDS)[number];
 
 /** A linear or areal feature beside the route. `railway` includes a steam train. */
-export type CorridorKind = 'river' | 'canal' | 'lake' | 'railway';
+export const CORRIDOR_KINDS = ['river', 'canal', 'lake', 'railway'] as const;
+export type CorridorKind = (typeof CORRIDOR_KINDS)[number];
 
 /** An object that stands beside the route. */
-export type LandmarkKind =
-  | 'bench'
-  | 'cafe'
-  | 'carPark'
-  | 'castle'
-  | 'cathedral'
-  | 'church'
-  | 'farm'
-  | 'headframe'
-  | 'informationBoard'
-  | 'limeKiln'
-  | 'obelisk'
-  | 'pub'
-  | 'ramparts'
-  | 'station'
-  | 'toilets'
-  | 'toposcope'
-  | 'trigPoint'
-  | 'viaduct'
-  | 'waymarkPost';
+export const LANDMARK_KINDS = [
+  'bench',
+  'cafe',
+  'carPark',
+  'castle',
+  'cathedral',
+  'church',
+  'farm',
+  'headframe',
+  'informationBoard',
+  'limeKiln',
+  'obelisk',
+  'pub',
+  'ramparts',
+  'station',
+  'toilets',
+  'toposcope',
+  'trigPoint',
+  'viaduct',
+  'waymarkPost',
+] as const;
+export type LandmarkKind = (typeof LANDMARK_KINDS)[number];
 
 export type RockStructure = 'bedded' | 'crossBedded' | 'massive';
 
@@ -79,42 +92,77 @@ export interface ViewScene {
 }
 
 /** An environment together with the age that determines its organisms. */
-export type AncientEnvironment =
-  | 'volcanicArc' // Cryogenian: a magma chamber below volcanoes
-  | 'seaFloorLava' // Ediacaran: pillow lava and fronds
-  | 'cambrianShore'
-  | 'cambrianSea'
-  | 'stagnantSea' // Late Cambrian: black mud and trilobites
-  | 'graptoliteSea' // Ordovician
-  | 'silurianShore'
-  | 'silurianSea' // A shallow shelf with shell banks
-  | 'silurianReef'
-  | 'muddyShelf' // Silurian
-  | 'coastalMudflat' // Latest Silurian: Cooksonia and sea scorpions
-  | 'devonianRiver'
-  | 'coalSwamp'
-  | 'carboniferousRiverPlain'
-  | 'flashFloodFans' // Permian
-  | 'desertDunes' // Permian
-  | 'braidedRiver' // Early Triassic
-  | 'triassicRiverPlain' // Middle Triassic: reptiles, conifers and horsetails
-  | 'saltLake' // Late Triassic
-  | 'jurassicSea' // Rhaetian and Early Jurassic
-  | 'iceAgeRiver';
+export const ANCIENT_ENVIRONMENTS = [
+  'volcanicArc', // Cryogenian: a magma chamber below volcanoes
 
-export type Organism =
-  | 'charnia' // Ediacaran
-  | 'anomalocaris' // Cambrian
-  | 'trilobite' // Cambrian to Silurian
-  | 'seaScorpion' // Silurian
-  | 'nautiloid' // Ordovician and Silurian
-  | 'cephalaspis' // Devonian
-  | 'meganeura' // Carboniferous
-  | 'dimetrodon' // Permian
-  | 'rhynchosaur' // Triassic
-  | 'ichthyosaur' // Jurassic
-  | 'ammonite' // Jurassic
-  | 'mammoth'; // Quaternary
+  'seaFloorLava', // Ediacaran: pillow lava and fronds
+
+  'cambrianShore',
+
+  'cambrianSea',
+
+  'stagnantSea', // Late Cambrian: black mud and trilobites
+
+  'graptoliteSea', // Ordovician
+
+  'silurianShore',
+
+  'silurianSea', // A shallow shelf with shell banks
+
+  'silurianReef',
+
+  'muddyShelf', // Silurian
+
+  'coastalMudflat', // Latest Silurian: Cooksonia and sea scorpions
+
+  'devonianRiver',
+
+  'coalSwamp',
+
+  'carboniferousRiverPlain',
+
+  'flashFloodFans', // Permian
+
+  'desertDunes', // Permian
+
+  'braidedRiver', // Early Triassic
+
+  'triassicRiverPlain', // Middle Triassic: reptiles, conifers and horsetails
+
+  'saltLake', // Late Triassic
+
+  'jurassicSea', // Rhaetian and Early Jurassic
+
+  'iceAgeRiver',
+] as const;
+export type AncientEnvironment = (typeof ANCIENT_ENVIRONMENTS)[number];
+
+export const ORGANISMS = [
+  'charnia', // Ediacaran
+
+  'anomalocaris', // Cambrian
+
+  'trilobite', // Cambrian to Silurian
+
+  'seaScorpion', // Silurian
+
+  'nautiloid', // Ordovician and Silurian
+
+  'cephalaspis', // Devonian
+
+  'meganeura', // Carboniferous
+
+  'dimetrodon', // Permian
+
+  'rhynchosaur', // Triassic
+
+  'ichthyosaur', // Jurassic
+
+  'ammonite', // Jurassic
+
+  'mammoth', // Quaternary
+] as const;
+export type Organism = (typeof ORGANISMS)[number];
 
 /** `[x, y]` in percent of the section: x from left (0) to right, y from the base (0) upwards. */
 export type SectionPoint = [x: number, y: number];
@@ -161,7 +209,8 @@ export interface CrossSection {
 }
 
 export interface PictureJob {
-  svg: string;
+  /** Called only when the job starts, which overlaps drawing with rasterising. */
+  svg: () => string;
   /** Ends in `.jpg` or `.png`. Use `.png` for overlays and cross-sections. */
   outputPath: string;
 }

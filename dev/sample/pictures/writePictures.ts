@@ -10,7 +10,7 @@ const JPEG_OPTIONS = { quality: 84, optimiseCoding: false };
 
 async function writePicture({ svg, outputPath }: PictureJob): Promise<void> {
   await mkdir(dirname(outputPath), { recursive: true });
-  const image = sharp(Buffer.from(svg));
+  const image = sharp(Buffer.from(svg()));
   await (extname(outputPath) === '.png' ? image.png() : image.jpeg(JPEG_OPTIONS)).toFile(
     outputPath,
   );

@@ -1,3 +1,5 @@
+import { interpolate } from '@/utils/geodesy/interpolate';
+
 import type { Random } from '../../random';
 import { drawCumulus } from '../svg/clouds';
 import { darkenColor, lightenColor, mixColors } from '../svg/color';
@@ -9,7 +11,7 @@ import {
   type Markup,
   strokePath,
 } from '../svg/elements';
-import { createArray, interpolate, type Point, sampleRange } from '../svg/geometry';
+import { createArray, type Point, sampleRange } from '../svg/geometry';
 import { formatPoint, traceArea, tracePolygon } from '../svg/pathData';
 import { createWave, type Range, scatterCircles } from '../svg/scatter';
 import { createProfile, drawTerrain, populateArea, SCENE_HEIGHT, SCENE_WIDTH } from './layout';
@@ -144,7 +146,6 @@ export function drawChannel(
       ([x, y]) => `M${formatPoint([x + random.getNumber(-0.12, 0.02) * width, y])}h${width * 0.07}`,
     );
   return [
-    strokePath(outline, '#40281830', 8),
     fillGradient(outline, [lightenColor(color, 0.55), color]),
     strokePath(glints, '#ffffff80', 2.5),
   ];

@@ -1,5 +1,4 @@
 import type { Random } from '../../random';
-import { drawDimetrodon } from '../organisms/tetrapods';
 import { drawCumulus } from '../svg/clouds';
 import { darkenColor, lightenColor, mixColors } from '../svg/color';
 import {
@@ -23,7 +22,7 @@ import {
   HOT_SKY,
 } from './backdrops';
 import { drawEarlyConifer, drawHorsetail } from './landLife';
-import { drawRock, drawTerrain, placeSubject, populateArea, SCENE_HEIGHT } from './layout';
+import { drawRock, drawTerrain, populateArea, SCENE_HEIGHT, SCENE_WIDTH } from './layout';
 
 function drawDune(color: string): Markup {
   return [
@@ -36,23 +35,25 @@ function drawDune(color: string): Markup {
 }
 
 export function drawDesertDunes(random: Random): Markup {
-  const rows = ['#f0c090', '#eca468', '#e48848'].map((color, row) => [
-    populateArea(
-      random,
-      { count: 4 - row, y: [370 + row * 55, 380 + row * 55], scale: 0.42 + row * 0.26 },
-      () => drawDune(color),
-    ),
-    drawTerrain(random, 378 + row * 60, 4, color),
-  ]);
+  // The wind is constant, so every slip face is on the same side.
+  const rows = ['#f4cca0', '#f0b47c', '#ec9c5c', '#e48848'].map((color, row) => {
+    const [baseY, scale] = [350 + row * 50 + row ** 2 * 10, 0.34 + row * 0.2];
+    const dunes = sampleRange(60, SCENE_WIDTH - 60, 6 - row, (x) =>
+      placeMarkup(
+        {
+          at: [x + random.getNumber(-110, 110), baseY],
+          scale: scale * random.getNumber(0.7, 1.15),
+        },
+        drawDune(color),
+      ),
+    );
+    return [drawTerrain(random, baseY, 3, color), dunes];
+  });
   return [
     drawSky(random, random.pickItem([HOT_SKY, DUSK_SKY]), 0),
     rows,
-    drawTerrain(random, 540, 20, '#e89450'),
-    drawRipples(random, 60, [570, SCENE_HEIGHT], '#b8603860'),
-    placeSubject(random, [460, 596], 0.4, [
-      fillCircles([[0, 0, 400]], '#70302040', 0.07),
-      drawDimetrodon(),
-    ]),
+    drawTerrain(random, 588, 10, '#e89450'),
+    drawRipples(random, 60, [610, SCENE_HEIGHT], '#b8603860'),
   ];
 }
 

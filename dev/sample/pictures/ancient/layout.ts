@@ -1,8 +1,10 @@
 /** Scene coordinates are pixels. Subjects stay between y = 105 and 615, which a 5:2 crop keeps. */
+import { interpolate } from '@/utils/geodesy/interpolate';
+
 import type { Random } from '../../random';
 import { darkenColor, lightenColor } from '../svg/color';
 import { fillGradient, fillPath, type Markup, placeMarkup } from '../svg/elements';
-import { createArray, interpolate, type Point, sampleRange } from '../svg/geometry';
+import { createArray, type Point, sampleRange } from '../svg/geometry';
 import { traceArea } from '../svg/pathData';
 import { createWave, type Range } from '../svg/scatter';
 
@@ -24,7 +26,7 @@ export function populateArea(
   drawObject: (random: Random) => Markup,
 ): Markup {
   const positions = createArray(count, (index) => ({
-    across: (index + random.getNumber(0.15, 0.85)) / count,
+    across: (index + random.getNumber(0.25, 0.75)) / count,
     nearness: random.getFraction(),
   })).sort((first, second) => first.nearness - second.nearness);
   return positions.map(({ across, nearness }) =>

@@ -27,7 +27,7 @@ function drawOpenSea(random: Random, waterColors: string[], floorColor: string):
 }
 
 function drawTrilobites(random: Random, count: number, scale: number): Markup {
-  return populateArea(random, { count, x: [300, 1000], y: [555, 585], scale }, () => [
+  return populateArea(random, { count, x: [280, 1040], y: [555, 575], scale }, () => [
     fillCircles([[0, 110, 430]], '#10202830', 0.45),
     placeMarkup(
       { at: [0, 0], rotationDeg: random.getNumber(60, 110) },
@@ -37,7 +37,7 @@ function drawTrilobites(random: Random, count: number, scale: number): Markup {
 }
 
 function drawShellBed(random: Random, count: number): Markup {
-  return populateArea(random, { count, y: [560, 690], scale: 0.34 }, drawBrachiopod);
+  return populateArea(random, { count, y: [590, 700], scale: 0.34 }, drawBrachiopod);
 }
 
 /** Frames the scene with a group of tall organisms at each side. */
@@ -142,8 +142,8 @@ export function drawSilurianReef(random: Random): Markup {
     populateArea(random, { count: 8, y: [500, 540], scale: 0.6 }, drawHoneycombCoral),
     drawThickets(random, 1, drawCrinoid),
     drawThickets(random, 0.8, drawBranchingCoral),
-    drawTrilobites(random, 2, 0.13),
     drawShellBed(random, 8),
+    drawTrilobites(random, 2, 0.13),
     populateArea(random, { count: 6, y: [670, 710], scale: 0.5 }, drawHornCoral),
     drawThickets(random, 0.6, drawHoneycombCoral),
     placeSubject(random, [840, 160], 0.2, drawNautiloid(), 4),

@@ -143,23 +143,23 @@ export function drawJellyfish(): Markup {
 /** Draws Rhabdinopora, a conical net that hangs from a thread. */
 export function drawGraptolite(): Markup {
   const stipes = sampleRange(
-    -80,
-    80,
+    -1,
+    1,
     9,
-    (x) => `M0 -60Q${x * 0.9} -10 ${x} ${110 - Math.abs(x) * 0.2}`,
+    (side) => `M0 -60Q${side * 26} 30 ${side * 66} ${124 - side ** 2 * 20}`,
   );
   const crossbars = [
-    [-20, 40],
-    [8, 58],
-    [36, 70],
-    [64, 76],
-  ].map(([y, halfWidth]) => `M${-halfWidth} ${y}Q0 ${y + 26} ${halfWidth} ${y}`);
-  return [
-    fillPath('M0 -60Q-72 -10-80 94Q0 126 80 94Q72 -10 0 -60Z', '#fff0c030'),
-    strokePath([crossbars, 'M0 -60V-110'], '#f8e8b8', 2),
-    strokePath(stipes, '#fbe0a0', 4),
-    fillCircles([[0, -118, 13]], '#fff6dcc0'),
-  ];
+    [10, 26],
+    [38, 37],
+    [66, 50],
+    [90, 60],
+  ].map(([y, halfWidth]) => `M${-halfWidth} ${y}Q0 ${y + halfWidth * 0.5} ${halfWidth} ${y}`);
+  return placeMarkup({ at: [0, 0], rotationDeg: 14 }, [
+    strokePath([crossbars, 'M0 -60q-8 -26 2 -52'], '#f8e8b8a0', 1.5),
+    strokePath(stipes, '#f8c878', 3),
+    dashPath(stipes, '#fbe0a0', 6, [0.1, 11]),
+    fillCircles([[2, -118, 9]], '#fff6dcc0'),
+  ]);
 }
 
 export function drawBelemnite(): Markup {

@@ -50,7 +50,7 @@ export function drawVolcanicArc(random: Random): Markup {
     drawTerrain(random, 356 + index * 72, 4 + index * 5, color),
   );
   const conduits =
-    'M0 -60Q-16 -130 0 -200V-250M-150 -40Q-230 -90-250 -130H-380M150 -40Q300 -80 400 -190M-6 -140H110';
+    'M0 -60Q-16 -130 0 -200V-326M-150 -40Q-230 -90-250 -130H-380M150 -40Q390 -70 400 -258M-6 -140H110';
   const crystals = clusterCircles(random, 60, [0, 30], [250, 46], 5).map(
     ([crystalX, y, size]) =>
       `M${crystalX} ${y}l${size * 2} ${-size}l${size} ${size}l${-size * 2} ${size}Z`,

@@ -10,7 +10,7 @@ import {
   strokePath,
 } from '../svg/elements';
 import { createArray, type Point, sampleBezier } from '../svg/geometry';
-import { traceCircles, traceLeaf, traceLine } from '../svg/pathData';
+import { traceCircles, traceLeaf } from '../svg/pathData';
 import { drawEye } from './eye';
 
 /** Draws a trilobite from above, with its head at the top. */

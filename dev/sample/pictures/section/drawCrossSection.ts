@@ -12,7 +12,7 @@ import {
   placeMarkup,
   strokePath,
 } from '../svg/elements';
-import { interpolatePolyline, type Point } from '../svg/geometry';
+import { interpolatePolyline, type Point, smoothProfile } from '../svg/geometry';
 import { traceArea, traceCurve, traceLine, tracePolygon } from '../svg/pathData';
 import type { CrossSection } from '../types';
 import { drawCottage } from '../view/landmarks/houses';
@@ -110,7 +110,8 @@ function listObstacles({ labels, shafts = [] }: CrossSection): Point[] {
 }
 
 /** Draws a labelled section with a numbered key. The height grows with the number of units. */
-export function drawCrossSection(section: CrossSection): string {
+export function drawCrossSection(source: CrossSection): string {
+  const section = { ...source, surface: smoothProfile(source.surface, 10) };
   const height = calculateKeyBottom(section);
   const surface = section.surface.map(projectPoint);
   const ground = traceArea(surface, GROUND_BOTTOM);

@@ -1,4 +1,6 @@
-import { interpolate, type Point } from '../svg/geometry';
+import { interpolate } from '@/utils/geodesy/interpolate';
+
+import { type Point } from '../svg/geometry';
 import type { SectionPoint } from '../types';
 
 export const SECTION_WIDTH = 1400;

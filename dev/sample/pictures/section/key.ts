@@ -50,46 +50,47 @@ function findVisibleUnit(
   );
 }
 
-function measureDistance([firstX, firstY]: Point, [secondX, secondY]: Point): number {
-  return Math.sqrt((firstX - secondX) ** 2 + (firstY - secondY) ** 2);
+function measureNearestDistance(point: Point, others: Point[]): number {
+  let nearestSquared = Infinity;
+  for (const other of others) {
+    nearestSquared = Math.min(
+      nearestSquared,
+      (point[0] - other[0]) ** 2 + (point[1] - other[1]) ** 2,
+    );
+  }
+  return Math.sqrt(nearestSquared);
 }
 
-/** Numbers each unit at its visible point that is farthest from other units and from obstacles. */
+/** Returns the point of `inside` that is farthest from `outside`, the frame and `obstacles`. */
+function findBadgeCenter(inside: Point[], outside: Point[], obstacles: Point[]): Point | undefined {
+  const clearances = inside.map((point) => {
+    const frameDistance = Math.min(point[0], SECTION_WIDTH - point[0], GROUND_BOTTOM - point[1]);
+    return Math.min(
+      measureNearestDistance(point, outside),
+      measureNearestDistance(point, obstacles) - BADGE_RADIUS * 1.5,
+      frameDistance - BADGE_RADIUS / 2,
+    );
+  });
+  return inside[clearances.indexOf(Math.max(...clearances))];
+}
+
+/** Marks each visible unit with its number in the key. */
 export function drawUnitBadges(section: CrossSection, obstacles: Point[]): Markup {
   const samples = sampleRange(0, 100, 71, (x) =>
-    sampleRange(0, 100, 61, (y) => ({
+    sampleRange(0, 100, 41, (y) => ({
       point: projectPoint([x, y]),
-      name: x % 100 === 0 || y === 0 ? undefined : findVisibleUnit(section, [x, y])?.name,
+      name: findVisibleUnit(section, [x, y])?.name,
     })),
   ).flat();
-  const badgeCenters: Point[] = [];
+  const occupied = [...obstacles];
 
   return listKeyUnits(section).map(({ name }, keyIndex) => {
+    const inside = samples.filter((sample) => sample.name === name).map(({ point }) => point);
     const outside = samples.filter((sample) => sample.name !== name).map(({ point }) => point);
-    const blockers = [...obstacles, ...badgeCenters];
-    const [best] = samples
-      .filter((sample) => sample.name === name)
-      .map(({ point }) => {
-        const measureNearest = (others: Point[]): number =>
-          others.reduce(
-            (nearest, other) => Math.min(nearest, measureDistance(point, other)),
-            Infinity,
-          );
-        const frameDistance = Math.min(
-          point[0],
-          SECTION_WIDTH - point[0],
-          GROUND_BOTTOM - point[1],
-        );
-        const obstacleDistance = Math.min(measureNearest(blockers), frameDistance * 1.5);
-        return {
-          point,
-          clearance: Math.min(measureNearest(outside), obstacleDistance - BADGE_RADIUS * 2),
-        };
-      })
-      .sort((first, second) => second.clearance - first.clearance);
-    if (!best) return '';
-    badgeCenters.push(best.point);
-    return drawBadge(best.point, keyIndex);
+    const center = findBadgeCenter(inside, outside, occupied);
+    if (!center) return '';
+    occupied.push(center);
+    return drawBadge(center, keyIndex);
   });
 }
 

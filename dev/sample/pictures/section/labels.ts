@@ -1,5 +1,7 @@
+import { clamp } from '@/utils/geodesy/interpolate';
+
 import { fillRectangle, type Markup, outlinePath, strokePath } from '../svg/elements';
-import { clamp, createArray, type Point } from '../svg/geometry';
+import { createArray, type Point } from '../svg/geometry';
 import { traceCircles, traceLine } from '../svg/pathData';
 import type { SectionLabel } from '../types';
 import { GROUND_TOP, INK_COLOR, projectPoint, SECTION_WIDTH } from './frame';

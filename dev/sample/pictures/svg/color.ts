@@ -1,4 +1,4 @@
-import { interpolate } from './geometry';
+import { interpolate } from '@/utils/geodesy/interpolate';
 
 function formatChannel(value: number): string {
   return Math.round(value).toString(16).padStart(2, '0');

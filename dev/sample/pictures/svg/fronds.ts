@@ -10,7 +10,7 @@ export function traceFrond(base: Point, angleDeg: number, length: number): strin
     const headingDeg = angleDeg * (0.6 + fraction);
     const previous = node;
     node = offsetPoint(previous, headingDeg, length / pairCount);
-    const leafLength = length * 0.21 * (1.15 - fraction);
+    const leafLength = length * 0.16 * (1.3 - fraction);
     return [
       traceLeaf(previous, node, 0.25),
       traceLeaf(node, offsetPoint(node, headingDeg - 58, leafLength), 0.3),
@@ -29,7 +29,7 @@ export function drawFronds(
   const traceFan = (limitDeg: number, count: number): Markup =>
     sampleRange(-limitDeg, limitDeg, count, (angleDeg) => traceFrond(base, angleDeg, length));
   return [
-    fillPath(traceFan(spreadDeg, 3), backColor),
-    fillPath(traceFan(spreadDeg * 0.5, 2), frontColor),
+    fillPath(traceFan(spreadDeg, 4), backColor),
+    fillPath(traceFan(spreadDeg * 0.66, 2), frontColor),
   ];
 }

@@ -1,5 +1,6 @@
 import type { Random } from '../../random';
 import { type Circle, createArray, type Point } from './geometry';
+import { formatPoint } from './pathData';
 
 export type Range = [minimum: number, maximum: number];
 
@@ -44,4 +45,32 @@ export function createWave(random: Random, wavelength: number): (x: number) => n
   const frequency = (2 * Math.PI) / wavelength;
   return (x) =>
     0.7 * Math.sin(x * frequency + phase) + 0.3 * Math.sin(x * frequency * 2.3 + overtonePhase);
+}
+
+/**
+ * Returns an ellipse with an irregular lobed edge. It resembles a cluster of circles, and
+ * rasterises several times faster because it has no interior edges.
+ */
+export function traceScallops(
+  random: Random,
+  [centerX, centerY]: Point,
+  [radiusX, radiusY]: Point,
+  lobeCount: number,
+): string {
+  const stepRad = (2 * Math.PI) / lobeCount;
+  const phaseRad = random.getNumber(0, stepRad);
+  const notches = createArray(lobeCount, (index): Point => {
+    const angleRad = phaseRad + (index + random.getNumber(-0.22, 0.22)) * stepRad;
+    const distance = random.getNumber(0.86, 1.04);
+    return [
+      centerX + Math.cos(angleRad) * radiusX * distance,
+      centerY + Math.sin(angleRad) * radiusY * distance,
+    ];
+  });
+  const lobes = notches.map(([x, y], index) => {
+    const next = notches[(index + 1) % lobeCount];
+    const radius = Math.hypot(next[0] - x, next[1] - y) * 0.55;
+    return `A${formatPoint([radius, radius])} 0 0 1 ${formatPoint(next)}`;
+  });
+  return `M${formatPoint(notches[0])}${lobes.join('')}Z`;
 }

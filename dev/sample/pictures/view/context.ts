@@ -6,11 +6,15 @@ import { createRandom, type Random } from '../../random';
 import { type Markup, placeMarkup } from '../svg/elements';
 import type { Point } from '../svg/geometry';
 import { createWave } from '../svg/scatter';
-import type { Side, ViewScene } from '../types';
+import type { Setting, Side, ViewScene } from '../types';
 import { createPalette, type Palette } from './palette';
 
 export const VIEW_HEIGHT = 1200;
 export const CREST_Y = 700;
+/** The sky and the skyline extend below the lowest crest. */
+export const BACKDROP_BOTTOM_Y = CREST_Y + 110;
+/** The row at which a gate, stile or stream crosses the route. */
+export const CROSSING_Y = 890;
 const VANISHING_Y = 610;
 const CAMERA_HEIGHT_M = 2.6;
 
@@ -30,17 +34,25 @@ export interface Sprite {
   markup: Markup;
 }
 
+export function isOpenHill(setting: Setting): boolean {
+  return setting === 'hilltop' || setting === 'heath';
+}
+
 export function createViewContext(scene: ViewScene, halfWidth: number): ViewContext {
   const random = createRandom(scene.seed);
   const getWave = createWave(random, 1700);
-  const amplitude = scene.setting === 'hilltop' || scene.setting === 'heath' ? 24 : 10;
+  const amplitude = isOpenHill(scene.setting) ? 22 : 10;
+  // An open hill falls away at both sides, unless a feature needs level ground.
+  const isDomed = isOpenHill(scene.setting) && scene.features.every(({ kind }) => kind === 'fork');
+  const edgeDrop = isDomed ? random.getNumber(20, 80) : 0;
   return {
     scene,
     random,
     palette: createPalette(scene),
     halfWidth,
     sunSign: random.pickItem([-1, 1]),
-    getCrestY: (x) => CREST_Y + getWave(x) * amplitude,
+    getCrestY: (x) =>
+      CREST_Y + getWave(x) * amplitude + edgeDrop * Math.min(1, (x / halfWidth) ** 2),
   };
 }
 

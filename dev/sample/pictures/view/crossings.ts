@@ -8,6 +8,7 @@ import type { CrossingKind } from '../types';
 import {
   createScaledSprite,
   createSprite,
+  CROSSING_Y,
   getUnitsPerMetre,
   type Sprite,
   type ViewContext,
@@ -17,7 +18,6 @@ import { DARK_TIMBER_COLOR, drawPost, drawWaymark, TIMBER_COLOR } from './signs'
 import { drawShrub } from './trees';
 import { fillWater, isInWater } from './water';
 
-const CROSSING_Y = 890;
 const LIGHT_TIMBER_COLOR = '#c49c68';
 
 function drawGate(): Markup {

@@ -8,7 +8,8 @@ import { createRouteLayout, drawRoute } from './route';
 import { createSettingSprites } from './settings';
 import { drawSky } from './sky';
 import { drawSkyline } from './skyline';
-import { createWaterSprites, drawWaters } from './water';
+import { createVergeSprites } from './verges';
+import { createWaterSprites, drawWaters, hasStream } from './water';
 import { drawCanopy, drawDappledLight, drawWoodBackdrop } from './woodland';
 
 const HEIGHT_PX = 1000;
@@ -18,9 +19,9 @@ function drawScene(scene: ViewScene, aspectRatio: number): string {
   const context = createViewContext(scene, width / 2);
   const layout = createRouteLayout(context);
   const isWood = scene.setting === 'wood';
-  const hasStream = scene.features.some(({ kind }) => kind === 'footbridge');
   const sprites = [
     ...createSettingSprites(context, layout),
+    ...createVergeSprites(context, layout),
     ...createWaterSprites(context),
     ...scene.features.flatMap((feature) => createFeatureSprites(context, layout, feature)),
   ].sort((first, second) => first.baseY - second.baseY);
@@ -31,7 +32,7 @@ function drawScene(scene: ViewScene, aspectRatio: number): string {
     drawRoute(context, layout),
     isWood ? drawDappledLight(context) : '',
     drawGroundCover(context, layout),
-    hasStream ? drawStream(context) : '',
+    hasStream(context) ? drawStream(context) : '',
     drawWaters(context),
     sprites.map(({ markup }) => markup),
     isWood ? drawCanopy(context) : '',

@@ -1,7 +1,8 @@
+import { clamp } from '@/utils/geodesy/interpolate';
+
 import type { Markup } from '../svg/elements';
 import type { LandmarkKind, Side, ViewFeature } from '../types';
 import {
-  createScaledSprite,
   createSprite,
   getSideSign,
   getUnitsPerMetre,
@@ -34,6 +35,8 @@ interface Landmark {
   /** Landmarks face the route, so they are mirrored on the left unless they carry lettering. */
   hasLettering?: boolean;
 }
+
+const STRAIGHT_BEND_DEG = 18;
 
 const BESIDE_ROUTE = { offsetX: 350, baseY: 940, scale: 1.45 };
 const MIDDLE_DISTANCE = { offsetX: 385, baseY: 765, scale: 1.05 };
@@ -68,13 +71,18 @@ function createLandmarkSprite(context: ViewContext, landmark: Landmark, side: Si
   return createSprite([getSideSign(side) * offsetX, baseY], scale, draw(context), isMirrored);
 }
 
-/** Stands the fingerpost between the branches, pointing away from the one on `branchSide`. */
-function createFingerpostSprite(layout: RouteLayout, branchSide: Side): Sprite {
+/** Stands the fingerpost between the branches, pointing along the route. */
+function createFingerpostSprite(
+  { scene }: ViewContext,
+  layout: RouteLayout,
+  branchSide: Side,
+): Sprite {
+  const pointsAhead = scene.bendDeg * -getSideSign(branchSide) < STRAIGHT_BEND_DEG;
   const baseY = 812;
   const clearance = (layout.halfWidthM + 0.45) * getUnitsPerMetre(baseY);
-  const routeX = Math.max(-200, Math.min(200, getLineX(layout.line, baseY)));
+  const routeX = clamp(getLineX(layout.line, baseY), -200, 200);
   const x = routeX + getSideSign(branchSide) * clearance;
-  return createScaledSprite([x, baseY], drawFingerpost(), branchSide === 'right');
+  return createSprite([x, baseY], 1, drawFingerpost(pointsAhead), branchSide === 'right');
 }
 
 export function createFeatureSprites(
@@ -86,7 +94,7 @@ export function createFeatureSprites(
 
   switch (feature.kind) {
     case 'fork':
-      return [createFingerpostSprite(layout, feature.side)];
+      return [createFingerpostSprite(context, layout, feature.side)];
     case 'quarry':
     case 'outcrop': {
       const face = drawRockFace(context, feature.colorHex, feature.structure);

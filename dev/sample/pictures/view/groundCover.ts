@@ -88,10 +88,10 @@ function drawFlowerDrift(context: ViewContext, center: Point, color: string): Ma
 export function drawGroundCover(context: ViewContext, layout: RouteLayout): Markup {
   const { scene, random, palette } = context;
   const scatterPoints = (count: number, marginM: number): Point[] =>
-    scatterOnGround(context, layout, count, [745, VIEW_HEIGHT + 20], { marginM, isTall: false });
+    scatterOnGround(context, layout, count, [770, VIEW_HEIGHT + 20], { marginM, isTall: false });
   const drawTufts = (color: string): string =>
     fillPath(
-      scatterPoints(85, 0).map((point) => traceTuft(context, point)),
+      scatterPoints(64, 0).map((point) => traceTuft(context, point)),
       color,
     );
 
@@ -99,7 +99,7 @@ export function drawGroundCover(context: ViewContext, layout: RouteLayout): Mark
   const flowerColors = hasBluebells
     ? BLUEBELL_COLORS
     : createArray(2, () => random.pickItem(palette.flowers));
-  const driftCount = hasBluebells ? 50 : random.getInteger(4, scene.season === 'autumn' ? 7 : 18);
+  const driftCount = hasBluebells ? 36 : random.getInteger(4, scene.season === 'autumn' ? 7 : 18);
   const drifts = scatterPoints(driftCount, 0.55);
   const carpet = drifts.map(([x, y]): Circle => [x, y - 6, getUnitsPerMetre(y) * 0.8]);
   return [

@@ -70,7 +70,7 @@ const SEASON_COLORS: Record<Season, SeasonColors> = {
   spring: {
     grass: '#7fb650',
     crop: '#e6cf3c',
-    heather: '#77784a',
+    heather: '#8c7468',
     bracken: '#6fa440',
     foliage: ['#5c9e48', '#78b048', '#468c4c'],
     fields: ['#9cc85c', '#6faa50', '#e8d84c', '#8abd62', '#b5d174', '#b98a64'],

@@ -1,9 +1,11 @@
-import { createArray, interpolate, type Point } from '../svg/geometry';
+import { interpolate } from '@/utils/geodesy/interpolate';
+
+import { createArray, type Point } from '../svg/geometry';
 import type { Range } from '../svg/scatter';
 import type { ViewFeature } from '../types';
 import { getSideSign, type ViewContext } from './context';
 import { isNearRoute, type RouteLayout } from './route';
-import { isInWater } from './water';
+import { isInStream, isInWater } from './water';
 
 export interface Clearance {
   /** The distance to keep from the edge of the route. */
@@ -29,6 +31,7 @@ export function isGroundFree(
     y > context.getCrestY(x) &&
     !isNearRoute(layout, point, marginM) &&
     !isInWater(context, point) &&
+    !isInStream(context, point) &&
     !(isTall && context.scene.features.some((feature) => isFeatureHidden(feature, x)))
   );
 }

@@ -15,7 +15,7 @@ function drawBeds(random: Random, color: string, isCrossBedded: boolean): Markup
   const dip = isCrossBedded ? random.getNumber(-40, 40) : random.getNumber(-260, -60);
   const beds: Markup[] = [];
   for (let y = -HEIGHT - 80; y < 270;) {
-    const thickness = isCrossBedded ? random.getNumber(55, 90) : random.getNumber(16, 46);
+    const thickness = isCrossBedded ? random.getNumber(48, 80) : random.getNumber(16, 46);
     const top = sampleRange(0, 1, 14, (fraction): Point => [
       fraction * WIDTH,
       y + fraction * dip + random.getNumber(-2.5, 2.5),
@@ -28,7 +28,7 @@ function drawBeds(random: Random, color: string, isCrossBedded: boolean): Markup
             `M${index * 30} ${y + (index * dip) / 30}q${sweep * 0.3} ${thickness * 0.8} ${sweep} ${thickness}`,
         )
       : createArray(5, () => `M${formatPoint(random.pickItem(top))}l4 ${thickness}`);
-    const tone = random.pickItem([lightenColor, darkenColor])(color, random.getNumber(0.02, 0.18));
+    const tone = random.pickItem([lightenColor, darkenColor])(color, random.getNumber(0.06, 0.22));
     beds.push(
       fillPath(`${traceLine(top)}v${thickness + 8}L0 ${y + thickness + 8}Z`, tone),
       strokePath(traceLine(top), darkenColor(color, 0.35), 3),

@@ -1,8 +1,9 @@
+import { clamp } from '@/utils/geodesy/interpolate';
+
 import { darkenColor, lightenColor, mixColors } from '../svg/color';
 import { fillCircles, fillGradient, fillPath, type Markup } from '../svg/elements';
 import {
   type Circle,
-  clamp,
   createArray,
   interpolatePolyline,
   type Point,
@@ -25,8 +26,8 @@ const WATER_KINDS = ['river', 'canal', 'lake'];
 const SURFACES: Record<PathSurface, { color: string; halfWidthM: number }> = {
   earth: { color: '#c89a6c', halfWidthM: 0.72 },
   gravel: { color: '#dfcaa2', halfWidthM: 0.85 },
-  grass: { color: '#c6cc7c', halfWidthM: 0.75 },
-  lane: { color: '#8e8c8c', halfWidthM: 1.25 },
+  grass: { color: '#d0c888', halfWidthM: 0.75 },
+  lane: { color: '#94918e', halfWidthM: 1.15 },
 };
 
 export interface RouteLayout {
@@ -51,7 +52,7 @@ function createCenterLine(context: ViewContext, bendDeg: number, sway: number): 
   const start: Point = [sway * 0.3, VIEW_HEIGHT + 50];
   if (Math.abs(bendDeg) > SHARP_BEND_DEG) {
     const sign = Math.sign(bendDeg);
-    const end: Point = [sign * (context.halfWidth + 60), 822];
+    const end: Point = [sign * (context.halfWidth + 60), 830];
     return sampleBezier([start, [-sign * 40, 900], [sign * 20, 850], end], 48);
   }
   const endX = bendDeg * 7;
@@ -93,7 +94,9 @@ function traceStrip(context: ViewContext, line: Point[], fromM: number, toM: num
     return line.map(([x, y], index) => {
       const [previous, next] = [line[index - 1] ?? line[0], line[index + 1] ?? line[index]];
       const heading = Math.atan2(next[0] - previous[0], (previous[1] - next[1]) / FORESHORTENING);
-      const offset = (offsetM + getWave(index) * roughness) * getUnitsPerMetre(y);
+      // The route narrows as it falls away over the crest.
+      const taper = clamp((y - context.getCrestY(x) + 50) / 130, 0.4, 1);
+      const offset = (offsetM + getWave(index) * roughness) * getUnitsPerMetre(y) * taper;
       const edgeX = x + Math.cos(heading) * offset;
       const edgeY = y + Math.sin(heading) * offset * FORESHORTENING;
       return [edgeX, Math.max(edgeY, context.getCrestY(edgeX))];
@@ -123,11 +126,11 @@ export function drawRoute(context: ViewContext, layout: RouteLayout): Markup {
   const lines = branch ? [branch, line] : [line];
   const traceStrips = (widthM: number): string[] =>
     lines.map((centerLine) => traceStrip(context, centerLine, -widthM, widthM));
-  const isPaved = scene.surface === 'lane';
+
   return [
     fillPath(traceStrips(halfWidthM + 0.16), mixColors(palette.ground, color, 0.4)),
     fillGradient(traceStrips(halfWidthM), [lightenColor(color, 0.3), color]),
-    fillPath(traceStrip(context, line, -halfWidthM * 0.35, halfWidthM * 0.4), '#fff8dc1c'),
-    isPaved || scene.surface === 'grass' ? '' : drawStones(context, layout, color),
+
+    drawStones(context, layout, color),
   ];
 }

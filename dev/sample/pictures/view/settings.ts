@@ -1,9 +1,10 @@
 /** The trees, shrubs, animals and houses that characterise each setting. */
 import { darkenColor, lightenColor, mixColors } from '../svg/color';
-import { fillCircles, fillPath, type Markup, strokePath } from '../svg/elements';
+import { fillCircles, fillPath, type Markup, placeMarkup, strokePath } from '../svg/elements';
 import { drawFronds } from '../svg/fronds';
 import { type Point, sampleRange } from '../svg/geometry';
-import { clusterCircles, type Range } from '../svg/scatter';
+import { traceLeaf } from '../svg/pathData';
+import { clusterCircles, type Range, traceScallops } from '../svg/scatter';
 import type { Setting } from '../types';
 import { drawCow, drawSheep } from './animals';
 import {
@@ -37,10 +38,13 @@ function drawBracken({ palette }: ViewContext): Markup {
 
 function drawHeather({ random, palette }: ViewContext): Markup {
   const color = mixColors(palette.heather, '#70507c', random.getNumber(0, 0.35));
+  const spikes = clusterCircles(random, 9, [0, -22], [56, 10], 13).map(([x, y, height]) =>
+    traceLeaf([x, y], [x * 1.1, y - height], 0.3),
+  );
   return [
-    fillCircles(clusterCircles(random, 7, [0, -10], [56, 6], 20), darkenColor(color, 0.3), 0.7),
-    fillCircles(clusterCircles(random, 12, [0, -21], [54, 10], 12), color),
-    fillCircles(clusterCircles(random, 12, [0, -27], [52, 11], 3), lightenColor(color, 0.35), 1.8),
+    fillPath(traceScallops(random, [0, -10], [72, 14], 14), darkenColor(palette.ground, 0.3)),
+    fillPath(traceScallops(random, [0, -19], [66, 14], 18), color),
+    fillPath(spikes, lightenColor(color, 0.3)),
   ];
 }
 
@@ -117,8 +121,11 @@ function createCrestHedge(context: ViewContext, layout: RouteLayout): Sprite[] {
 function createLivestock(context: ViewContext, layout: RouteLayout): Sprite[] {
   const { scene, random } = context;
   const hasCattle = scene.setting === 'pasture' && random.getBoolean(0.3);
-  const drawAnimal = (): Markup => (hasCattle ? drawCow() : drawSheep(random.getBoolean(0.6)));
-  return scatterObjects(random.pickItem([0, 4, 7]), [735, 850], true, drawAnimal)(context, layout);
+  const drawAnimal = (): Markup =>
+    hasCattle
+      ? placeMarkup({ at: [0, 0], scale: 0.8 }, drawCow())
+      : drawSheep(random.getBoolean(0.6));
+  return scatterObjects(random.pickItem([0, 4, 7]), [750, 840], true, drawAnimal)(context, layout);
 }
 
 function createHayBales(context: ViewContext, layout: RouteLayout): Sprite[] {
@@ -174,7 +181,7 @@ const SETTING_OBJECTS: Record<Setting, CreateSprites[]> = {
     scatterObjects(4, [730, 900], true, drawGorse),
     scatterObjects(34, [720, 1220], false, drawHeather),
   ],
-  wood: [createWoodTrunks, scatterObjects(12, [800, 1220], false, drawBracken)],
+  wood: [createWoodTrunks, scatterObjects(9, [820, 1220], false, drawBracken)],
   village: [scatterTrees(3, FARMLAND_TREES), createCottages],
 };
 

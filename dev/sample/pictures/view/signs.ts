@@ -3,6 +3,7 @@ import {
   fillCircles,
   fillPath,
   fillRectangle,
+  joinMarkup,
   type Markup,
   placeMarkup,
   strokePath,
@@ -31,15 +32,18 @@ export function drawPost(x: number, height: number, width: number): Markup {
   ];
 }
 
-/** Draws a fingerpost whose waymarked arm points to the right. */
-export function drawFingerpost(): Markup {
-  return [
-    fillPath('M0 -204H-62L-76 -192L-62 -180H0Z', DARK_TIMBER_COLOR),
-    fillPath('M0 -258H108L132 -236L108 -214H0Z', '#b08450'),
+/** Draws a fingerpost whose waymarked arm points to the right, or recedes if `pointsAhead`. */
+export function drawFingerpost(pointsAhead: boolean): Markup {
+  const arm = joinMarkup([
+    fillPath('M0 -258H108L132 -236L108 -214H0Z', '#c4965a'),
     fillPath('M0 -218H112L108 -214H0Z', DARK_TIMBER_COLOR),
     strokePath('M20 -242H66M20 -230H54', '#fdf0d0', 4),
-    drawPost(0, 272, 18),
     drawWaymark([94, -237], 16),
+  ]);
+  return [
+    fillPath('M0 -204H-62L-76 -192L-62 -180H0Z', DARK_TIMBER_COLOR),
+    pointsAhead ? `<g transform="skewY(-32) scale(0.68 1)">${arm}</g>` : arm,
+    drawPost(0, 272, 18),
   ];
 }
 

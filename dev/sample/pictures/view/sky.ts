@@ -1,3 +1,5 @@
+import { interpolate } from '@/utils/geodesy/interpolate';
+
 import { drawCumulus } from '../svg/clouds';
 import { addAlpha } from '../svg/color';
 import {
@@ -9,11 +11,11 @@ import {
   placeMarkup,
   strokePath,
 } from '../svg/elements';
-import { createArray, interpolate } from '../svg/geometry';
+import { createArray } from '../svg/geometry';
 import { formatPoint, traceLeaf } from '../svg/pathData';
 import { scatterCircles } from '../svg/scatter';
 import type { Light } from '../types';
-import { CREST_Y, type ViewContext } from './context';
+import { BACKDROP_BOTTOM_Y, type ViewContext } from './context';
 
 const SUN_Y: Record<Light, number> = { morning: 290, midday: 130, overcast: 220, evening: 400 };
 
@@ -59,7 +61,7 @@ function drawBirds({ random }: ViewContext): Markup {
 
 export function drawSky(context: ViewContext): Markup {
   const { palette, halfWidth } = context;
-  const area = `M${-halfWidth} 0H${halfWidth}V${CREST_Y + 40}H${-halfWidth}Z`;
+  const area = `M${-halfWidth} 0H${halfWidth}V${BACKDROP_BOTTOM_Y}H${-halfWidth}Z`;
   return [
     fillGradient(area, [...palette.sky, palette.haze]),
     drawSun(context),

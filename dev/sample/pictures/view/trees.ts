@@ -1,8 +1,8 @@
 /** Trees and shrubs, with the base at the origin. A tree is about 400 units tall. */
 import { darkenColor, lightenColor, mixColors } from '../svg/color';
 import { fillCircles, fillPath, type Markup, strokePath } from '../svg/elements';
-import { createArray, type Point } from '../svg/geometry';
-import { clusterCircles } from '../svg/scatter';
+import { createArray, type Point, sampleRange } from '../svg/geometry';
+import { clusterCircles, traceScallops } from '../svg/scatter';
 import type { ViewContext } from './context';
 import { SHADOW_COLOR } from './palette';
 
@@ -16,18 +16,20 @@ export function drawFoliage(
   [radiusX, radiusY]: Point,
   color: string,
 ): Markup {
-  const size = Math.sqrt(radiusX * radiusY);
-  const drawTone = (count: number, extent: number, leafSize: number, tone: string): string => {
-    const shift = 1 - extent;
-    const center: Point = [x + sunSign * radiusX * shift * 0.55, y - radiusY * shift * 0.9];
+  const lobeCount = Math.round(8 + Math.max(radiusX, radiusY) / 11);
+  const drawTone = (extent: number, tone: string): string => {
+    const shift = 1.1 - extent;
+    const center: Point = [x + sunSign * radiusX * shift * 0.6, y - radiusY * shift * 0.8];
     const radii: Point = [radiusX * extent, radiusY * extent];
-    return fillCircles(clusterCircles(random, count, center, radii, size * leafSize), tone, 0.85);
+    return fillPath(
+      traceScallops(random, center, radii, Math.round(lobeCount * (0.3 + extent * 0.65))),
+      tone,
+    );
   };
   return [
-    fillCircles([[x, y, radiusX * 0.85]], darkenColor(color, 0.28), radiusY / radiusX),
-    drawTone(20, 0.95, 0.32, darkenColor(color, 0.28)),
-    drawTone(16, 0.74, 0.27, color),
-    drawTone(9, 0.5, 0.16, lightenColor(color, 0.2)),
+    drawTone(1.1, darkenColor(color, 0.26)),
+    drawTone(0.84, color),
+    drawTone(0.42, lightenColor(color, 0.17)),
   ];
 }
 
@@ -45,13 +47,26 @@ function drawTrunk(): Markup {
 export function drawOak(context: ViewContext): Markup {
   const { random, palette } = context;
   const color = random.pickItem(palette.foliage);
-  const spread = random.getNumber(70, 105);
+  const spread = random.getNumber(70, 115);
+  const boughs = sampleRange(-1, 1, random.getInteger(2, 4), (side) => {
+    const center: Point = [side * spread, random.getNumber(-260, -200) + Math.abs(side) * 30];
+    return drawFoliage(
+      context,
+      center,
+      [random.getNumber(58, 88), random.getNumber(42, 58)],
+      color,
+    );
+  });
   return [
     drawGroundShadow(context, 170),
     drawTrunk(),
-    drawFoliage(context, [random.getNumber(-20, 20), -285], [110, 85], color),
-    drawFoliage(context, [-spread, random.getNumber(-220, -185)], [80, 56], color),
-    drawFoliage(context, [spread, random.getNumber(-230, -190)], [80, 58], color),
+    drawFoliage(
+      context,
+      [random.getNumber(-25, 25), -275],
+      [spread + 15, random.getNumber(66, 95)],
+      color,
+    ),
+    boughs,
   ];
 }
 
@@ -93,7 +108,7 @@ export function drawFruitTree(context: ViewContext): Markup {
   const { scene, random, palette } = context;
   const isInBlossom = scene.season === 'spring';
   const leafColor = mixColors(palette.foliage[1], '#5c9440', 0.6);
-  const fruit = clusterCircles(random, 20, [0, -225], [135, 80], 8);
+  const fruit = clusterCircles(random, 15, [0, -225], [130, 78], 8);
   return [
     drawGroundShadow(context, 150),
     drawTrunk(),
@@ -104,7 +119,7 @@ export function drawFruitTree(context: ViewContext): Markup {
 
 /** Draws a shrub about 180 wide and 100 tall, optionally in flower. */
 export function drawShrub(context: ViewContext, color: string, flowerColor?: string): Markup {
-  const flowers = clusterCircles(context.random, 22, [0, -54], [78, 34], 4.5);
+  const flowers = clusterCircles(context.random, 16, [0, -50], [74, 32], 5.5);
   return [
     drawGroundShadow(context, 105),
     drawFoliage(context, [0, -42], [78, 38], color),

@@ -1,3 +1,5 @@
+import { interpolate } from '@/utils/geodesy/interpolate';
+
 import { darkenColor, lightenColor, mixColors } from '../svg/color';
 import {
   fillCircles,
@@ -7,7 +9,7 @@ import {
   outlinePath,
   strokePath,
 } from '../svg/elements';
-import { createArray, interpolate, type Point, sampleRange } from '../svg/geometry';
+import { createArray, type Point, sampleRange } from '../svg/geometry';
 import { formatPoint, tracePolygon } from '../svg/pathData';
 import type { Range } from '../svg/scatter';
 import { drawSwan } from './animals';
@@ -15,6 +17,7 @@ import {
   createScaledSprite,
   createSprite,
   CREST_Y,
+  CROSSING_Y,
   getSideSign,
   getUnitsPerMetre,
   type Sprite,
@@ -37,7 +40,7 @@ const SHAPES: Record<WaterKind, WaterShape> = {
     getBanks: (y) => {
       const depth = y - CREST_Y;
       const meander = 45 * Math.cos(depth / 42) * Math.exp(-depth / 400);
-      return [190 + depth * 0.62 + meander, 400 + depth * 3 + meander * 2];
+      return [170 + depth * 0.66 + meander, 215 + Math.max(0, depth + 10) ** 1.25 * 1.7 + meander];
     },
   },
   canal: {
@@ -66,6 +69,14 @@ export function isInWater(context: ViewContext, [x, y]: Point): boolean {
     const [near, far] = SHAPES[kind].getBanks(y);
     return x * sign > near - 25 && x * sign < far + 25;
   });
+}
+
+export function hasStream({ scene }: ViewContext): boolean {
+  return scene.features.some(({ kind }) => kind === 'footbridge');
+}
+
+export function isInStream(context: ViewContext, [, y]: Point): boolean {
+  return hasStream(context) && Math.abs(y - CROSSING_Y) < 64;
 }
 
 export function fillWater({ palette }: ViewContext, pathData: string): Markup {
@@ -122,8 +133,8 @@ export function createWaterSprites(context: ViewContext): Sprite[] {
     const { getBanks } = SHAPES[kind];
     if (kind === 'canal') {
       return [
-        createSprite([sign * 300, 728], 0.8, drawCanalBridge()),
-        createSprite([sign * 470, 850], 0.9, drawNarrowboat(), sign < 0),
+        createSprite([sign * 310, 728], 0.72, drawCanalBridge()),
+        createSprite([sign * 478, 850], 0.85, drawNarrowboat(), sign < 0),
       ];
     }
     const reeds = createArray(7, () => {

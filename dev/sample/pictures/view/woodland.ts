@@ -1,9 +1,11 @@
 /** The interior of a wood, which replaces the sky and the skyline. */
+import { interpolate } from '@/utils/geodesy/interpolate';
+
 import { darkenColor, lightenColor, mixColors } from '../svg/color';
 import { fillCircles, fillGradient, fillPath, type Markup, strokePath } from '../svg/elements';
-import { type Circle, createArray, interpolate, sampleRange } from '../svg/geometry';
+import { type Circle, createArray, type Point, sampleRange } from '../svg/geometry';
 import { traceLeaf, tracePolygon } from '../svg/pathData';
-import { scatterCircles } from '../svg/scatter';
+import { scatterCircles, traceScallops } from '../svg/scatter';
 import {
   createSprite,
   CREST_Y,
@@ -12,7 +14,7 @@ import {
   VIEW_HEIGHT,
   type ViewContext,
 } from './context';
-import { scatterOnGround } from './placement';
+import { isGroundFree } from './placement';
 import type { RouteLayout } from './route';
 import { BARK_COLOR, drawFoliage, drawGroundShadow } from './trees';
 
@@ -21,7 +23,7 @@ function traceTrunk({ random }: ViewContext, x: number, baseY: number, radius: n
   const lean = random.getNumber(-50, 50);
   const topY = baseY - 1100;
   const limbs = [-1, 1].map((sign) => {
-    const rise = random.getNumber(300, 520);
+    const rise = random.getNumber(380, 560);
     const [forkX, forkY] = [x + (lean * rise) / 1400, baseY - rise];
     const reach = sign * random.getNumber(90, 190);
     return `M${forkX} ${forkY + radius}q${reach * 0.8} -110 ${reach} -360q${-reach * 0.25} 230 ${-reach} ${360 - radius * 2.4}Z`;
@@ -37,41 +39,37 @@ export function drawWoodBackdrop(context: ViewContext): Markup {
   const { random, palette, halfWidth } = context;
   const [leafColor] = palette.foliage;
   const glow = mixColors(lightenColor(leafColor, 0.75), palette.sky[2], 0.4);
-  const layers = [0.22, 0.42, 0.66].map((nearness) => {
+  const layers = [0.2, 0.4, 0.64].map((nearness) => {
     const addHaze = (color: string): string => mixColors(glow, color, nearness);
-    const trunks = sampleRange(
-      -halfWidth,
-      halfWidth,
-      Math.round(halfWidth / (30 + nearness * 80)),
-      (x) =>
-        traceTrunk(
-          context,
-          x + random.getNumber(-50, 50),
-          CREST_Y + 30,
-          nearness * random.getNumber(12, 24),
+    const trunkCount = Math.round(halfWidth / (40 + nearness * 90));
+    const trunks = sampleRange(-halfWidth, halfWidth, trunkCount, (x) => {
+      const radius = nearness * random.getNumber(12, 24);
+      const [trunk, ...limbs] = traceTrunk(
+        context,
+        x + random.getNumber(-50, 50),
+        CREST_Y + 30,
+        radius,
+      );
+      return (nearness > 0.5 ? [trunk, ...limbs] : [trunk]).map((pathData) =>
+        fillPath(pathData, addHaze('#3f4a3a')),
+      );
+    });
+    const drawLeafBand = (y: number, spread: number, radii: Point): Markup =>
+      sampleRange(-halfWidth, halfWidth, Math.round(halfWidth / 110), (x) =>
+        fillPath(
+          traceScallops(
+            random,
+            [x + random.getNumber(-50, 50), y + random.getNumber(-spread, spread)],
+            radii,
+            17,
+          ),
+          addHaze(random.pickItem(palette.foliage)),
         ),
-    );
-    const leaves = scatterCircles(
-      random,
-      70,
-      [-halfWidth, halfWidth],
-      [0, 470 - nearness * 330],
-      [24, 66],
-    );
-    const undergrowth = scatterCircles(
-      random,
-      44,
-      [-halfWidth, halfWidth],
-      [620 + nearness * 90, 720],
-      [22, 50],
-    );
+      );
     return [
-      trunks.map(([trunk]) => fillPath(trunk, addHaze('#3f4a3a'))),
-      fillPath(
-        trunks.map(([, ...limbs]) => limbs),
-        addHaze('#3f4a3a'),
-      ),
-      fillCircles([...leaves, ...undergrowth], addHaze(random.pickItem(palette.foliage)), 0.75),
+      trunks,
+      drawLeafBand(430 - nearness * 480, 110, [170, 90]),
+      drawLeafBand(620 + nearness * 150, 22, [180, 64]),
     ];
   });
   const area = `M${-halfWidth} 0H${halfWidth}V${CREST_Y + 40}H${-halfWidth}Z`;
@@ -85,19 +83,22 @@ export function drawDappledLight({ random, palette, halfWidth, scene }: ViewCont
     );
   const fallenLeaves = scene.season === 'autumn' ? palette.foliage.slice(0, 3) : [];
   return [
-    fillCircles(scatterPatches(26, 1.1), '#14281c26', 0.14),
-    fillCircles(scatterPatches(26, 0.5), '#fff4b038', 0.16),
-    fallenLeaves.map((color) => fillCircles(scatterPatches(50, 0.06), color, 0.5)),
+    fillCircles(scatterPatches(16, 1.2), '#14281c26', 0.14),
+    fillCircles(scatterPatches(18, 0.55), '#fff4b038', 0.16),
+    fallenLeaves.map((color) => fillCircles(scatterPatches(30, 0.07), color, 0.5)),
   ];
 }
 
 export function createWoodTrunks(context: ViewContext, layout: RouteLayout): Sprite[] {
-  const { random, sunSign } = context;
-  const bases = scatterOnGround(context, layout, 13, [725, 960], { marginM: 1.1, isTall: true });
+  const { random, sunSign, halfWidth } = context;
+  const bases = sampleRange(-halfWidth, halfWidth, Math.round(halfWidth / 66), (x): Point => [
+    x + random.getNumber(-40, 40),
+    735 + random.getFraction() * Math.min(260, Math.abs(x) * 0.5),
+  ]).filter((base) => isGroundFree(context, layout, base, { marginM: 0.9, isTall: true }));
   return bases.map((base) => {
     const radius = getUnitsPerMetre(base[1]) * random.getNumber(0.2, 0.32);
     const color = mixColors('#7c7a5c', BARK_COLOR, Math.min(1, radius / 26));
-    const highlight = `M${sunSign * radius * 0.6} ${-radius}V-170m0 -30V-260M0 -60v-50`;
+    const highlight = `M${sunSign * radius * 0.55} ${-radius}v${-radius * 3}M0 ${-radius * 2.5}v${-radius * 3}`;
     return createSprite(base, 1, [
       drawGroundShadow(context, radius * 4),
       traceTrunk(context, 0, 0, radius).map((pathData) => fillPath(pathData, color)),
@@ -121,11 +122,11 @@ export function drawCanopy(context: ViewContext): Markup {
   const boughs = sampleRange(-halfWidth, halfWidth, Math.round(halfWidth / 90), (x) => {
     const y = interpolate(20, 190, Math.abs(x / halfWidth) ** 2) + random.getNumber(-40, 50);
     const color = random.pickItem(palette.foliage);
-    const leaves = scatterCircles(random, 14, [x - 120, x + 120], [y + 80, y + 170], [-14, 14]).map(
+    const leaves = scatterCircles(random, 8, [x - 120, x + 120], [y + 80, y + 170], [-14, 14]).map(
       ([leafX, leafY, lean]) => traceLeaf([leafX, leafY], [leafX + lean, leafY + 22], 0.45),
     );
     return [
-      fillCircles([[x, y - 120, 150]], darkenColor(color, 0.28)),
+      fillPath(traceScallops(random, [x, y - 120], [160, 150], 18), darkenColor(color, 0.26)),
       drawFoliage(context, [x, y], [140, 100], color),
       fillPath(leaves, color),
     ];

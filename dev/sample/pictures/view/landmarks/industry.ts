@@ -21,7 +21,7 @@ export function drawHeadframe(): Markup {
   const bracing =
     'M-122 -8L-34 -92L-108 -176L-46 -256M-26 -8L-114 -92L-40 -176L-102 -256M-114 -92H14M-108 -176H-14';
   return [
-    strokePath([spokes, 'M-40 -320L120 -110M-114 -286V0'], '#30343a', 2.5),
+    strokePath([spokes, 'M-114 -286V0'], '#30343a', 2.5),
     strokePath(traceCircles([[-70, -286, 44]]), '#30343a', 7),
     strokePath(bracing, '#7c3428', 5),
     strokePath('M-124 0L-102 -260M-24 0L-46 -260L56 0M-118 -260H-28M-70 -260V-286', '#943e2c', 10),
@@ -41,6 +41,7 @@ export function drawColliery(): Markup {
       56,
       OPENING_COLOR,
     ),
+    strokePath('M-40 -320L120 -110', '#30343a', 2.5),
     drawHeadframe(),
   ];
 }

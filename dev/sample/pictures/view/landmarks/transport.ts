@@ -13,6 +13,7 @@ import { clusterCircles } from '../../svg/scatter';
 import type { ViewContext } from '../context';
 import { SHADOW_COLOR } from '../palette';
 import { drawPoleSign } from '../signs';
+import { drawOak } from '../trees';
 import { BRICK_COLOR, drawArches, drawHall, drawMasonry, SLATE_COLOR, STONE_COLOR } from './parts';
 
 const IRON_COLOR = '#282a2e';
@@ -150,7 +151,7 @@ export function drawViaduct(context: ViewContext): Markup {
     fillPath(spans, BRICK_COLOR),
     drawMasonry([-220, -186], [770, 34]),
     strokePath('M-220 -190H550', STONE_COLOR, 7),
-    fillPath('M-330 2Q-270 -190-216 -194Q-190 -90-150 2Z', context.palette.grass),
+    placeMarkup({ at: [-210, 4], scale: 0.72 }, drawOak(context)),
   ];
 }
 
