@@ -3,7 +3,7 @@ import { clamp } from '@/utils/geodesy/interpolate';
 export const PAGER_WINDOW_SIZE = 100;
 
 /** The start of a window of `PAGER_WINDOW_SIZE` photos that is centred on `index` where possible. */
-export function centerPagerWindow(index: number, photoCount: number): number {
+function centerPagerWindow(index: number, photoCount: number): number {
   return clamp(index - PAGER_WINDOW_SIZE / 2, 0, Math.max(0, photoCount - PAGER_WINDOW_SIZE));
 }
 

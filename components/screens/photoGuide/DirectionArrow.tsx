@@ -38,7 +38,6 @@ export function DirectionArrow({ photo }: { photo: Photo }): ReactElement {
           opacity={0.25}
         />
         <Path
-          testID="direction-arrow"
           d={ARROW_PATH}
           transform={transform}
           fill={LIGHT_COLORS.onImage}

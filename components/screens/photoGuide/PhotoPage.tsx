@@ -33,7 +33,7 @@ export function PhotoPage({ photo, uri, isCurrent, onEnlarge }: PhotoPageProps):
     <View aria-hidden={!isCurrent} style={styles.page}>
       <GestureDetector gesture={enlargeGesture}>
         <View collapsable={false} style={[styles.page, { backgroundColor: colors.surface }]}>
-          <WalkImage testID="walk-photo" uri={uri} />
+          <WalkImage uri={uri} />
           <DirectionArrow photo={photo} />
         </View>
       </GestureDetector>

@@ -56,7 +56,6 @@ export function PhotoPager({ walk, index, onSwipe }: PhotoPagerProps): ReactElem
       <Carousel
         key={windowStart}
         ref={carouselRef}
-        testID="photo-pager"
         data={walk.photos.slice(windowStart, windowStart + PAGER_WINDOW_SIZE)}
         defaultIndex={pageIndex}
         itemSize={width}

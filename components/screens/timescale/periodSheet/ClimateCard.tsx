@@ -18,7 +18,7 @@ const MIN_CARD_WIDTH = 130;
 function describeEstimate(
   t: TFunction,
   estimate: ClimateEstimate,
-): { qualifier: string; value: string } | null {
+): { qualifier?: string; value: string } | null {
   switch (estimate.kind) {
     case 'mean':
       return { qualifier: t('timescale.climate.about'), value: estimate.value };
@@ -26,7 +26,6 @@ function describeEstimate(
       return { qualifier: t('timescale.climate.under'), value: estimate.max };
     case 'range':
       return {
-        qualifier: t('timescale.climate.about'),
         value: t('timescale.climate.range', { min: estimate.min, max: estimate.max }),
       };
     case 'none':
@@ -49,7 +48,7 @@ export function ClimateCard({ period, measure }: ClimateCardProps): ReactElement
   const unit = t(`timescale.climate.${measure}.unit`);
   const comparison = t(`timescale.climate.${measure}.today`, { value: PRESENT_CLIMATE[measure] });
   const summary = figure
-    ? `${figure.qualifier} ${figure.value} ${unit}. ${comparison}`
+    ? [figure.qualifier, figure.value, `${unit},`, comparison].filter(Boolean).join(' ')
     : t('timescale.climate.noEstimate');
 
   return (
@@ -65,9 +64,11 @@ export function ClimateCard({ period, measure }: ClimateCardProps): ReactElement
       {figure ? (
         <>
           <View style={styles.figure}>
-            <AppText variant="caption" color="secondaryText">
-              {figure.qualifier}
-            </AppText>
+            {figure.qualifier !== undefined && (
+              <AppText variant="caption" color="secondaryText">
+                {figure.qualifier}
+              </AppText>
+            )}
             <AppText variant={estimate.kind === 'mean' ? 'figure' : 'bodyStrong'}>
               {figure.value}
             </AppText>

@@ -22,7 +22,7 @@ interface ClimateCurveProps {
 
 /** A sparkline of the Phanerozoic, with `interval` highlighted and a dashed line at today's value. */
 export function ClimateCurve({ measure, interval }: ClimateCurveProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const samples = CLIMATE_CURVES[measure];
   const min = Math.min(...samples);
   const max = Math.max(...samples);
@@ -47,7 +47,7 @@ export function ClimateCurve({ measure, interval }: ClimateCurveProps): ReactEle
           height={HEIGHT}
           rx={2}
           fill={interval.colorHex}
-          opacity={0.7}
+          opacity={scheme === 'dark' ? 0.6 : 0.9}
         />
         <Line
           x2={WIDTH}

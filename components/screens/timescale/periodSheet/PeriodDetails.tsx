@@ -44,7 +44,7 @@ export function PeriodDetails({ period, onSelect }: PeriodDetailsProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.xl, paddingHorizontal: SPACING.lg },
+  details: { gap: SPACING.xl, paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
   section: { gap: SPACING.md },
   cards: { gap: SPACING.sm },
 });

@@ -30,7 +30,7 @@ export function PeriodFigures({ period }: { period: TimePeriod }): ReactElement 
   const { t } = useTranslation();
   const { id, co2Ppm, extinctionRate } = period;
   const notes = [
-    co2Ppm !== undefined && t('timescale.climate.meanNote'),
+    t(co2Ppm === undefined ? 'timescale.climate.noEstimateNote' : 'timescale.climate.meanNote'),
     id in CLIMATE_RANGES && t('timescale.climate.rangeNote'),
     GLACIAL_SEA_LEVEL_INTERVALS.includes(id) && t('timescale.climate.glacialNote'),
     UNCERTAIN_EXTINCTION_INTERVALS.includes(id) && t('timescale.extinction.uncertainNote'),
@@ -57,11 +57,9 @@ export function PeriodFigures({ period }: { period: TimePeriod }): ReactElement 
           tone={extinctionRate ? EXTINCTION_TONES[extinctionRate] : 'neutral'}
         />
       </View>
-      {notes.length > 0 && (
-        <AppText variant="caption" color="secondaryText">
-          {notes.join(' ')}
-        </AppText>
-      )}
+      <AppText variant="caption" color="secondaryText">
+        {notes.join(' ')}
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,11 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
@@ -49,6 +53,8 @@ export function PeriodSheet({
       accessible={false}
       onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
       onClose={onClose}
+      topInset={SPACING.sm}
+      backdropComponent={ChartCover}
       handleComponent={SheetHandle}
       backgroundStyle={[
         styles.background,
@@ -87,6 +93,19 @@ export function PeriodSheet({
   );
 }
 
+/** Fades the chart out as the sheet expands, so that it does not show at the sheet's corners. */
+function ChartCover({ animatedIndex, style }: BottomSheetBackdropProps): ReactElement {
+  const { colors } = useTheme();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: clamp(animatedIndex.get(), COLLAPSED_INDEX, EXPANDED_INDEX),
+  }));
+  return (
+    <Animated.View
+      style={[style, styles.cover, { backgroundColor: colors.background }, fadeStyle]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg, borderRadius: 0 },
   header: {
@@ -96,5 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
+  cover: { pointerEvents: 'none' },
   headerText: { flex: 1 },
 });

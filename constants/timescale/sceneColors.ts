@@ -1,0 +1,31 @@
+export const CRYOGENIAN_COLORS = {
+  skyTop: '#7fa9cf',
+  skyBottom: '#e9f1f7',
+  sun: '#fffaf0',
+  ash: '#8f96a3',
+  snow: '#fbfdff',
+  snowShadow: '#c3d6e8',
+  farSnow: '#dbe7f2',
+  sea: '#27577d',
+  upperCrust: '#6b5a5c',
+  middleCrust: '#564749',
+  lowerCrust: '#41363a',
+  diorite: '#c94f6d',
+  magma: '#f0702f',
+  magmaCore: '#ffd166',
+};
+
+export const EDIACARAN_COLORS = {
+  waterTop: '#6cc5c6',
+  waterBottom: '#1b6577',
+  light: '#ffffff',
+  farFloor: '#1a5868',
+  floor: '#c9b27c',
+  mat: '#8d9a5b',
+  frond: '#f2a65e',
+  frondRib: '#b9622f',
+  disc: '#e98a7b',
+  basalt: '#39434c',
+  basaltRim: '#1f262c',
+  lava: '#ff8a3d',
+};
