@@ -18,9 +18,12 @@ export interface NearbyPoint<Point extends LatLon> {
 /** Includes a point at exactly the radius, despite floating-point error. */
 export const RADIUS_TOLERANCE_M = 0.001;
 
+/** A search scans whole nodes, so small nodes suit queries with few results. */
+export const TREE_NODE_SIZE = 4;
+
 export function createPointIndex<Point extends LatLon>(points: Point[]): PointIndex<Point> {
   if (points.length === 0) return { points, tree: null };
-  const tree = new Flatbush(points.length);
+  const tree = new Flatbush(points.length, TREE_NODE_SIZE);
   for (const { lat, lon } of points) tree.add(lon, lat);
   tree.finish();
   return { points, tree };

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 
+import { TREE_NODE_SIZE } from '@/utils/geodesy/pointIndex';
 import type { LatLon } from '@/utils/geodesy/types';
 import type { RockUnit } from '@/utils/walkPackage/contentSchemas';
 
@@ -30,7 +31,7 @@ export function createRockIndex<Rock extends Pick<RockUnit, 'polygon'>>(
   });
   if (outcrops.length === 0) return { outcrops, tree: null };
 
-  const tree = new Flatbush(outcrops.length);
+  const tree = new Flatbush(outcrops.length, TREE_NODE_SIZE);
   for (const { boundary } of outcrops) tree.add(...calculateRingBounds(boundary));
   tree.finish();
   return { outcrops, tree };

@@ -16,9 +16,16 @@ export function resolveWalkPosition(
   previousPosition: WalkPosition | null,
 ): WalkPosition {
   const routeState = resolveRouteState(index, fix, previousPosition);
+  const rockState = resolveRockState(index, fix, previousPosition);
+  // Object spread takes a slow path on an interpreter, so the fields are listed.
   return {
-    ...routeState,
-    ...resolveRockState(index, fix, previousPosition),
+    progress: routeState.progress,
+    offRoute: routeState.offRoute,
+    routeTrack: routeState.routeTrack,
+    offRouteFixCount: routeState.offRouteFixCount,
+    rockUnit: rockState.rockUnit,
+    confirmedRockUnit: rockState.confirmedRockUnit,
+    rockFixCount: rockState.rockFixCount,
     directionToStart: calculateDirection(fix, index.start),
     isInsideMap: containsPosition(index.mapBounds, fix),
     nearestPhoto: findNearestPhoto(index, fix, routeState.progress),

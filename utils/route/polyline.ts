@@ -5,6 +5,7 @@ import {
   METRES_PER_DEGREE_OF_LATITUDE,
 } from '@/utils/geodesy/distance';
 import { calculatePairExtent } from '@/utils/geodesy/pairExtent';
+import { TREE_NODE_SIZE } from '@/utils/geodesy/pointIndex';
 import type { LatLon } from '@/utils/geodesy/types';
 
 /**
@@ -27,8 +28,7 @@ export interface Projection {
 
 const Y_SCALE = METRES_PER_DEGREE_OF_LATITUDE;
 /** Indexing chunks instead of segments makes the tree this many times cheaper to build. */
-const SEGMENTS_PER_CHUNK = 12;
-const TREE_NODE_SIZE = 6;
+const SEGMENTS_PER_CHUNK = 8;
 
 /** Requires at least two vertices, and consecutive vertices that are distinct. */
 export function createPolyline(coords: Polyline['coords']): Polyline {
@@ -49,16 +49,17 @@ export function findNearestProjection(polyline: Polyline, position: LatLon): Pro
   const { tree, xScale } = polyline;
   const x = position.lon * xScale;
   const y = position.lat * Y_SCALE;
+  const nearestChunk = tree.neighbors(x, y, 1);
   // The nearest box need not hold the nearest segment, but it gives an upper bound on the distance.
-  const estimate = selectNearest(
-    projectOntoChunks(polyline, tree.neighbors(x, y, 1), position, Infinity),
-  );
+  const estimate = selectNearest(projectOntoChunks(polyline, nearestChunk, position, Infinity));
   const { distanceSquared } = estimate;
-  const chunkIndexes = tree.neighbors(x, y, Infinity, Math.sqrt(distanceSquared));
-  return selectNearest([
-    ...projectOntoChunks(polyline, chunkIndexes, position, distanceSquared),
-    estimate,
-  ]);
+  const chunkIndexes = tree
+    .neighbors(x, y, Infinity, Math.sqrt(distanceSquared))
+    .filter((chunkIndex) => chunkIndex !== nearestChunk[0]);
+  const others = projectOntoChunks(polyline, chunkIndexes, position, distanceSquared);
+  return selectNearest(
+    [estimate, ...others].sort((first, second) => first.segmentIndex - second.segmentIndex),
+  );
 }
 
 /** Returns the local minima of the distance to `position` within `radiusM`, in line order. */
