@@ -9,6 +9,3 @@ export const CAMERA_ANIMATION_MS = 600;
 
 /** The PNG files in `assets/map` have this many pixels for each point on the screen. */
 export const ICON_PIXEL_RATIO = 3;
-
-/** The largest share of the window that a sheet covers while the map stays in use behind it. */
-export const MAP_SHEET_HEIGHT_RATIO = 0.54;

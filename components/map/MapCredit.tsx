@@ -33,21 +33,17 @@ export function MapCredit({ manifest, isPressable, bottom }: MapCreditProps): Re
   const summary = lines.slice(0, notice ? 2 : 1).join(' · ');
   const label = (
     <View style={[styles.label, { backgroundColor: MAP_COLORS[scheme].labelHalo }]}>
-      <AppText
-        color="secondaryText"
-        isCompact
-        numberOfLines={2}
-        style={[styles.text, !isPressable && styles.smallText]}
-      >
+      <AppText color="secondaryText" isCompact numberOfLines={2} style={styles.text}>
         {summary}
       </AppText>
       {isPressable && <Icon name="information-outline" size={12} color={colors.secondaryText} />}
     </View>
   );
-  if (!isPressable) return <View style={[styles.smallAnchor, { bottom }]}>{label}</View>;
+  const anchorStyle = [styles.anchor, { bottom: bottom + SPACING.xs }];
+  if (!isPressable) return <View style={anchorStyle}>{label}</View>;
 
   return (
-    <View style={[styles.anchor, { bottom: bottom + SPACING.xs }]}>
+    <View style={anchorStyle}>
       <TouchTarget
         aria-label={t('mapCredit.open', { summary })}
         onPress={() => setIsSheetOpen(true)}
@@ -76,13 +72,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
-  smallAnchor: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   target: { justifyContent: 'flex-end', maxWidth: '100%' },
   label: {
     flexDirection: 'row',
@@ -94,5 +83,4 @@ const styles = StyleSheet.create({
     borderRadius: SPACING.sm,
   },
   text: { flexShrink: 1, fontSize: 10, lineHeight: 14 },
-  smallText: { fontSize: 8, lineHeight: 10, textAlign: 'center' },
 });

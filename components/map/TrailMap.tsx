@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,15 +28,18 @@ interface TrailMapProps extends FollowingMapProps {
   prompt?: ReactNode;
   /** Shown in the bottom left corner. */
   control: ReactNode;
+  /** Shown below the map, unless a marker's card is open. */
+  panel: ReactNode;
 }
 
-/** What Route Map and Geology Map share: the map, the controls over it and the marker sheets. */
+/** What Route Map and Geology Map share: the map, its controls, the layers sheet and the cards. */
 export function TrailMap({
   markerLayers,
   overlays = [],
   title,
   prompt,
   control,
+  panel,
   ...mapProps
 }: TrailMapProps): ReactElement {
   const { walk, view, bottomInset } = mapProps;
@@ -45,7 +47,7 @@ export function TrailMap({
   const { statusBarScrim } = MAP_COLORS[useTheme().scheme];
   const insets = useSafeAreaInsets();
   const creditClearance = MAP_CREDIT_CLEARANCE[useIsNarrowWindow() ? 'narrow' : 'regular'];
-  const isFocused = useIsFocused();
+  const { selectedMarker } = markerLayers;
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   const canRecentre = view.canFollow && !view.isFollowing;
 
@@ -56,49 +58,57 @@ export function TrailMap({
 
   return (
     <View style={styles.container}>
-      <FollowingMap {...mapProps} overlays={[...overlays, ...markerLayers.overlays]} />
-      <LinearGradient
-        colors={statusBarScrim}
-        style={[styles.statusBarScrim, { height: insets.top + SPACING.lg }]}
-      />
-      <View
-        style={[
-          styles.controls,
-          { paddingTop: insets.top + SPACING.sm, paddingBottom: bottomInset + creditClearance },
-        ]}
-      >
-        <View style={styles.topRow}>
-          <BackButton variant="floating" />
-          {title}
-          <IconButton
-            icon="layers-outline"
-            label={t('mapControls.layers')}
-            variant="floating"
-            onPress={() => setIsLayersSheetOpen(true)}
-          />
-        </View>
-        <OffRouteBanner />
-        <GpsStatusChip />
-        {prompt}
-        <View style={styles.bottomRow}>
-          <View style={styles.leftColumn}>{control}</View>
-          <View style={styles.rightColumn}>
+      <View style={styles.container}>
+        <FollowingMap {...mapProps} overlays={[...overlays, ...markerLayers.overlays]} />
+        <LinearGradient
+          colors={statusBarScrim}
+          style={[styles.statusBarScrim, { height: insets.top + SPACING.lg }]}
+        />
+        <View
+          style={[
+            styles.controls,
+            { paddingTop: insets.top + SPACING.sm, paddingBottom: bottomInset + creditClearance },
+          ]}
+        >
+          <View style={styles.topRow}>
+            <BackButton variant="floating" />
+            {title}
             <IconButton
-              icon={canRecentre ? 'crosshairs-gps' : 'fit-to-screen-outline'}
-              label={t(canRecentre ? 'mapControls.recentre' : 'mapControls.showRoute')}
+              icon="layers-outline"
+              label={t('mapControls.layers')}
               variant="floating"
-              color={canRecentre ? 'walker' : 'text'}
-              onPress={canRecentre ? view.followWalker : view.showOverview}
+              onPress={() => setIsLayersSheetOpen(true)}
             />
-            <TimescaleButton />
+          </View>
+          <OffRouteBanner />
+          <GpsStatusChip />
+          {prompt}
+          <View style={styles.bottomRow}>
+            <View style={styles.leftColumn}>{control}</View>
+            <View style={styles.rightColumn}>
+              <IconButton
+                icon={canRecentre ? 'crosshairs-gps' : 'fit-to-screen-outline'}
+                label={t(canRecentre ? 'mapControls.recentre' : 'mapControls.showRoute')}
+                variant="floating"
+                color={canRecentre ? 'walker' : 'text'}
+                onPress={canRecentre ? view.followWalker : view.showOverview}
+              />
+              <TimescaleButton />
+            </View>
           </View>
         </View>
       </View>
+      <View style={selectedMarker && styles.hidden}>{panel}</View>
+      {selectedMarker && (
+        <MarkerCard
+          key={selectedMarker.id}
+          walk={walk}
+          marker={selectedMarker}
+          onClose={closeMarkerCard}
+        />
+      )}
       {isLayersSheetOpen && (
         <LayersSheet layers={markerLayers} onClose={() => setIsLayersSheetOpen(false)} />
-      )}
-      {isFocused && markerLayers.selectedMarker && (
-        <MarkerCard walk={walk} marker={markerLayers.selectedMarker} onClose={closeMarkerCard} />
       )}
     </View>
   );
@@ -106,6 +116,7 @@ export function TrailMap({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  hidden: { display: 'none' },
   statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
   controls: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
   topRow: {

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAP_COLORS } from '@/constants/colors/mapColors';
@@ -22,6 +22,9 @@ import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 import { MapCanvas } from './MapCanvas';
 import { MapCredit } from './MapCredit';
+
+/** A narrower map is a thumbnail, which the credit would cover. */
+const MIN_WIDTH_FOR_CREDIT = 160;
 
 export interface WalkMapProps extends Pick<
   MapRendererProps,
@@ -55,6 +58,7 @@ export function WalkMap({
 }: WalkMapProps): ReactElement {
   const { scheme } = useTheme();
   const { fileStore } = useServices();
+  const [isThumbnail, setIsThumbnail] = useState(false);
 
   const baseStyle = useMemo(() => {
     if (!walk) return createPlainStyle(scheme);
@@ -69,7 +73,12 @@ export function WalkMap({
   const walkerOverlay = useWalkerOverlay(hasWalker);
 
   return (
-    <View style={[styles.container, { backgroundColor: MAP_COLORS[scheme].land }]}>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setIsThumbnail(nativeEvent.layout.width < MIN_WIDTH_FOR_CREDIT)
+      }
+      style={[styles.container, { backgroundColor: MAP_COLORS[scheme].land }]}
+    >
       <MapCanvas
         {...rendererProps}
         baseStyle={baseStyle}
@@ -82,7 +91,7 @@ export function WalkMap({
           ...(pin ? [createPinOverlay(pin)] : []),
         ]}
       />
-      {walk && (
+      {walk && !isThumbnail && (
         <MapCredit
           manifest={walk.manifest}
           isPressable={rendererProps.interactive}

@@ -27,7 +27,7 @@ export interface MapView {
   /** Stops following. `camera` must be the current one, whose unchanged reference moves nothing. */
   holdCamera(camera: MapCamera): void;
   /** Centres `position` above the lowest `coveredHeight` points of the map. */
-  focusPosition(position: LatLon, coveredHeight: number): void;
+  focusPosition(position: LatLon, coveredHeight?: number): void;
   /** Resumes following if `focusPosition` interrupted it and the user has not panned since. */
   endFocus(): void;
 }
@@ -57,7 +57,7 @@ export function useMapView(overviewBounds: BoundingBox, shouldStartFollowing: bo
     followWalker: () => setState({ followMode: 'always', fixedCamera: createOverviewCamera() }),
     showOverview: () => setState({ followMode: 'never', fixedCamera: createOverviewCamera() }),
     holdCamera: (camera) => setState({ followMode: 'never', fixedCamera: camera }),
-    focusPosition: ({ lat, lon }, coveredHeight) =>
+    focusPosition: ({ lat, lon }, coveredHeight = 0) =>
       setState({
         followMode: 'never',
         fixedCamera: {

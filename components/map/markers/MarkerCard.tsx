@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { IconButton } from '@/components/buttons/IconButton';
 import { Icon } from '@/components/icons/Icon';
-import { Sheet, SHEET_CLOSE_BUTTON_CLEARANCE } from '@/components/modals/Sheet';
+import { MapPanel } from '@/components/map/MapPanel';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
-import { MAP_SHEET_HEIGHT_RATIO } from '@/constants/map';
 import { useServices } from '@/context/services/ServicesContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useFormatters } from '@/hooks/format/useFormatters';
@@ -21,6 +23,9 @@ import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 import { MarkerIcon } from './MarkerIcon';
 import { MarkerPhoto } from './MarkerPhoto';
+
+/** The largest share of the window's height. Taller content scrolls. */
+const MAX_HEIGHT_RATIO = 0.48;
 
 interface CardContent {
   title: string;
@@ -80,34 +85,48 @@ interface MarkerCardProps {
   onClose(): void;
 }
 
-/** The card of a waypoint, history feature or selfie spot. The map stays usable behind it. */
+/** The card of a waypoint, history feature or selfie spot, which replaces the screen's panel. */
 export function MarkerCard({ walk, marker, onClose }: MarkerCardProps): ReactElement {
   const { t } = useTranslation();
-  const { fileStore } = useServices();
+  const { appLifecycle, fileStore } = useServices();
+  const { height: windowHeight } = useWindowDimensions();
   const { title, period, text, imageFile } = useCardContent(walk, marker);
+  const isFocused = useIsFocused();
+
+  const handleBackButton = useEffectEvent(onClose);
+  useEffect(
+    () => (isFocused ? appLifecycle.interceptBackButton(() => handleBackButton()) : undefined),
+    [appLifecycle, isFocused],
+  );
+
   return (
-    <Sheet hasBackdrop={false} maxHeightRatio={MAP_SHEET_HEIGHT_RATIO} onClose={onClose}>
-      <View style={styles.header}>
-        <MarkerIcon category={marker.category} size={48} />
-        <View style={styles.text}>
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {joinParts([t(`markerCard.categories.${marker.category}`), period])}
-          </AppText>
+    <MapPanel>
+      <Animated.View entering={FadeIn} style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}>
+        <View style={styles.header}>
+          <MarkerIcon category={marker.category} size={48} />
+          <View aria-live="polite" style={styles.text}>
+            <AppText variant="heading" role="heading" isCompact>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="secondaryText" isCompact>
+              {joinParts([t(`markerCard.categories.${marker.category}`), period])}
+            </AppText>
+          </View>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-      </View>
-      {text ? <AppText>{text}</AppText> : null}
-      {imageFile !== undefined && (
-        <MarkerPhoto
-          uri={fileStore.getFileUri(`${walk.directory}/${imageFile}`)}
-          title={title}
-          contentFit={marker.type === 'selfie' ? 'contain' : 'cover'}
-        />
-      )}
-      <MarkerLocation position={marker.position} />
-    </Sheet>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+          {text ? <AppText>{text}</AppText> : null}
+          {imageFile !== undefined && (
+            <MarkerPhoto
+              uri={fileStore.getFileUri(`${walk.directory}/${imageFile}`)}
+              title={title}
+              contentFit={marker.type === 'selfie' ? 'contain' : 'cover'}
+            />
+          )}
+          <MarkerLocation position={marker.position} />
+        </ScrollView>
+      </Animated.View>
+    </MapPanel>
   );
 }
 
@@ -116,9 +135,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginLeft: -SPACING.xs,
-    paddingRight: SHEET_CLOSE_BUTTON_CLEARANCE,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
   text: { flex: 1 },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
   location: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

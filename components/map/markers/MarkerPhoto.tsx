@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TouchTarget } from '@/components/buttons/TouchTarget';
+import { WalkImage } from '@/components/geology/WalkImage';
 import { ImageViewer } from '@/components/modals/ImageViewer';
 import { RADIUS } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
@@ -25,8 +25,8 @@ export function MarkerPhoto({ uri, title, contentFit }: MarkerPhotoProps): React
         aria-label={t('markerCard.enlargePhoto', { title })}
         onPress={() => setIsEnlarged(true)}
       >
-        <Image
-          source={{ uri }}
+        <WalkImage
+          uri={uri}
           alt=""
           contentFit={contentFit}
           style={[styles.image, { backgroundColor: colors.surface }]}

@@ -1,7 +1,7 @@
 import type { Feature } from 'geojson';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { StackRoutes } from '@/app/routes';
 import { RockUnitSheet } from '@/components/geology/RockUnitSheet';
@@ -10,8 +10,10 @@ import { MapTitle } from '@/components/map/MapTitle';
 import { TrailMap } from '@/components/map/TrailMap';
 import { WalkContentBoundary } from '@/components/walk/WalkContentBoundary';
 import { SPACING } from '@/constants/layout';
-import { GEOLOGY_ZOOM, MAP_SHEET_HEIGHT_RATIO } from '@/constants/map';
+import { GEOLOGY_ZOOM } from '@/constants/map';
+import { usePositionStore } from '@/context/position/PositionContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
+import { useIsNarrowWindow } from '@/hooks/map/useIsNarrowWindow';
 import { useMapView } from '@/hooks/map/useMapView';
 import { useMarkerLayers } from '@/hooks/map/useMarkerLayers';
 import { useActiveWalk } from '@/hooks/position/useActiveWalk';
@@ -25,7 +27,6 @@ import {
   createRocksOverlay,
 } from '@/utils/mapStyle/overlays/rockOverlays';
 import { getWalkSpatialIndex } from '@/utils/position/walkSpatialIndex';
-import { usePositionStore } from '@/context/position/PositionContext';
 import { WAYPOINT_TYPES, type RockUnit } from '@/utils/walkPackage/contentSchemas';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
@@ -34,6 +35,9 @@ import { GeologyPanel } from './GeologyPanel';
 
 /** Industrial history stays on, because it follows the rocks. */
 const INITIALLY_HIDDEN_CATEGORIES: MarkerCategory[] = [...WAYPOINT_TYPES, 'selfie'];
+
+/** The largest share of the window that the rock sheet covers. The map stays in use above it. */
+const SHEET_HEIGHT_RATIO = 0.54;
 
 /** `unmapped` is a press outside every polygon. */
 type RockSelection = RockUnit | 'unmapped' | null;
@@ -53,6 +57,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
   const { scheme } = useTheme();
   const { stateStore } = usePositionStore();
   const { height: windowHeight } = useWindowDimensions();
+  const hintKey = useIsNarrowWindow() ? 'geologyMap.shortHint' : 'geologyMap.hint';
   const view = useMapView(walk.manifest.details.bbox, true);
   const markerLayers = useMarkerLayers(walk, INITIALLY_HIDDEN_CATEGORIES);
   const [selection, setSelection] = useState<RockSelection>(null);
@@ -60,7 +65,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
 
   const isUnmapped = selection === 'unmapped';
   const rockUnit = isUnmapped ? null : selection;
-  const sheetOverhang = Math.max(0, windowHeight * MAP_SHEET_HEIGHT_RATIO - panelHeight);
+  const sheetOverhang = Math.max(0, windowHeight * SHEET_HEIGHT_RATIO - panelHeight);
   const coveredHeight = MAP_PANEL_OVERLAP + sheetOverhang + SPACING.xl;
 
   const rocksOverlay = useMemo(() => createRocksOverlay(walk.rockUnits, scheme), [walk, scheme]);
@@ -83,7 +88,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
   function handlePress(position: LatLon, features: Feature[]): void {
     if (markerLayers.selectPressedMarker(position, features)) {
       setSelection(null);
-      view.focusPosition(position, coveredHeight);
+      view.focusPosition(position);
       return;
     }
     const pressedUnit = findRockUnit(getWalkSpatialIndex(walk).rockIndex, position);
@@ -92,7 +97,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
   }
 
   return (
-    <View style={styles.screen}>
+    <>
       <TrailMap
         walk={walk}
         variant="geology"
@@ -105,7 +110,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
         title={
           <MapTitle
             title={t(isUnmapped ? 'geologyMap.noRock' : 'geologyMap.title')}
-            detail={t(isUnmapped ? 'geologyMap.noRockHint' : 'geologyMap.hint')}
+            detail={t(isUnmapped ? 'geologyMap.noRockHint' : hintKey)}
           />
         }
         control={
@@ -114,27 +119,25 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
             onSelect={(unit) => selectRock(unit, findRockFocus(walk, unit))}
           />
         }
-      />
-      <GeologyPanel
-        walk={walk}
-        onSelectRock={(unit) =>
-          selectRock(unit, stateStore.getState().fix ?? findRockFocus(walk, unit))
+        panel={
+          <GeologyPanel
+            walk={walk}
+            onSelectRock={(unit) =>
+              selectRock(unit, stateStore.getState().fix ?? findRockFocus(walk, unit))
+            }
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+          />
         }
-        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
       />
       {rockUnit && (
         <RockUnitSheet
           walk={walk}
           rockUnit={rockUnit}
           hasBackdrop={false}
-          maxHeightRatio={MAP_SHEET_HEIGHT_RATIO}
+          maxHeightRatio={SHEET_HEIGHT_RATIO}
           onClose={closeRockSheet}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-});

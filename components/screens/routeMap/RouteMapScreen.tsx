@@ -1,6 +1,5 @@
 import type { Feature } from 'geojson';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StackRoutes } from '@/app/routes';
 import { MAP_PANEL_OVERLAP } from '@/components/map/MapPanel';
@@ -21,9 +20,6 @@ import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 import { ProgressTitle } from './ProgressTitle';
 import { RoutePanel } from './RoutePanel';
 
-/** A marker's card rises above the panel by up to this share of the window. */
-const CARD_OVERHANG_RATIO = 0.3;
-
 export function RouteMapScreen({ walkId, stageIndex }: StackRoutes['RouteMap']): ReactElement {
   return (
     <WalkContentBoundary walkId={walkId}>
@@ -36,34 +32,27 @@ function RouteMap({ walk, stageIndex }: { walk: WalkContent; stageIndex?: number
   useActiveWalk(walk);
   useLocationWatch();
   useTrailAlerts();
-  const { height: windowHeight } = useWindowDimensions();
   const view = useMapView(calculateRouteBounds(walk, stageIndex), stageIndex === undefined);
   const markerLayers = useMarkerLayers(walk);
 
   function handlePress(position: LatLon, features: Feature[]): void {
     const marker = markerLayers.selectPressedMarker(position, features);
-    if (marker) view.focusPosition(position, windowHeight * CARD_OVERHANG_RATIO);
+    if (marker) view.focusPosition(position);
     else view.endFocus();
   }
 
   return (
-    <View style={styles.screen}>
-      <TrailMap
-        walk={walk}
-        view={view}
-        followZoom={WALKING_ZOOM}
-        markerLayers={markerLayers}
-        bottomInset={MAP_PANEL_OVERLAP}
-        onPress={handlePress}
-        title={<ProgressTitle walk={walk} stageIndex={stageIndex} />}
-        prompt={<SelfiePrompt walk={walk} />}
-        control={<RecordControl walk={walk} />}
-      />
-      <RoutePanel walk={walk} stageIndex={stageIndex} />
-    </View>
+    <TrailMap
+      walk={walk}
+      view={view}
+      followZoom={WALKING_ZOOM}
+      markerLayers={markerLayers}
+      bottomInset={MAP_PANEL_OVERLAP}
+      onPress={handlePress}
+      title={<ProgressTitle walk={walk} stageIndex={stageIndex} />}
+      prompt={<SelfiePrompt walk={walk} />}
+      control={<RecordControl walk={walk} />}
+      panel={<RoutePanel walk={walk} stageIndex={stageIndex} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-});

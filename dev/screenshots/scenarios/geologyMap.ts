@@ -15,6 +15,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press(/^Under your feet/);
     await captureState('rock-sheet', MAIN_SCREEN);
     await driver.press('Close');
+    await driver.getControl('Close').waitFor({ state: 'hidden' });
     await driver.setWalker({ fixedPosition: BIRMINGHAM });
     await captureState('no-rock');
   },

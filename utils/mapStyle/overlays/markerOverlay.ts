@@ -36,6 +36,36 @@ function createMarkerFeature({ category, id, position }: Marker): Feature {
   return createPointFeature(position, { category, id } satisfies MarkerProperties);
 }
 
+function createCategoryLayers(
+  category: MarkerCategory,
+  minZoom: number,
+  hiddenCategories: MarkerCategory[],
+): OverlayLayer[] {
+  const filter = matchProperty('category', category);
+  const layout = {
+    visibility: getVisibility(category, hiddenCategories),
+    'icon-image': category,
+    'icon-size': interpolateByZoom([11, 0.72 / ICON_PIXEL_RATIO], [14.5, 1 / ICON_PIXEL_RATIO]),
+  };
+  return [
+    {
+      id: `marker-${category}`,
+      type: 'symbol',
+      filter,
+      minzoom: minZoom,
+      maxzoom: OVERLAP_ZOOM,
+      layout,
+    },
+    {
+      id: `marker-${category}-overlapping`,
+      type: 'symbol',
+      filter,
+      minzoom: OVERLAP_ZOOM,
+      layout: { ...layout, 'icon-allow-overlap': true },
+    },
+  ];
+}
+
 export function createMarkerOverlay(
   markers: Marker[],
   hiddenCategories: MarkerCategory[],
@@ -45,19 +75,9 @@ export function createMarkerOverlay(
     beforeLayerId: LAYER_ANCHORS.markers,
     isPressable: true,
     data: createFeatureCollection(markers.map(createMarkerFeature)),
-    layers: MIN_ZOOMS.map(([category, minZoom]): OverlayLayer => ({
-      id: `marker-${category}`,
-      type: 'symbol',
-      filter: matchProperty('category', category),
-      minzoom: minZoom,
-      layout: {
-        visibility: getVisibility(category, hiddenCategories),
-        'icon-image': category,
-        'icon-size': interpolateByZoom([11, 0.72 / ICON_PIXEL_RATIO], [14.5, 1 / ICON_PIXEL_RATIO]),
-        'icon-padding': 0,
-        'icon-allow-overlap': ['step', ['zoom'], false, OVERLAP_ZOOM, true],
-      },
-    })),
+    layers: MIN_ZOOMS.flatMap(([category, minZoom]) =>
+      createCategoryLayers(category, minZoom, hiddenCategories),
+    ),
   };
 }
 

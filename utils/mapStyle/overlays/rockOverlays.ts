@@ -21,7 +21,7 @@ export function createRocksOverlay(rockUnits: RockUnit[], scheme: ColorScheme): 
         id: 'rocks-fill',
         type: 'fill',
         paint: {
-          'fill-color': ['to-color', ['get', 'colorHex']],
+          'fill-color': ['get', 'colorHex'],
           'fill-opacity': FILL_OPACITY[scheme],
         },
       },

@@ -1,0 +1,19 @@
+import { readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+function readIosSource(path) {
+  const packageDirectory = dirname(require.resolve('@maplibre/maplibre-react-native/package.json'));
+  return readFileSync(join(packageDirectory, 'ios', path), 'utf8');
+}
+
+it('creates the iOS map view with a local style, so that it requests no demo style', () => {
+  const initialisers = readIosSource('components/map-view/MLRNMapView.m').match(
+    /\[super initWithFrame.*\]/g,
+  );
+
+  expect(initialisers).toEqual(['[super initWithFrame:frame styleURL:emptyStyleURL]']);
+});
+
+it('guards the iOS log event against a nil message', () => {
+  expect(readIosSource('modules/logging/MLRNLogModule.mm')).toContain('message ?: @""');
+});
