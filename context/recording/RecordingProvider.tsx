@@ -37,7 +37,7 @@ export function RecordingProvider({ children }: PropsWithChildren): ReactElement
     haptics.playFeedback('warning');
     showToast({
       icon: 'content-save-alert-outline',
-      message: t('recording.unsaved.title'),
+      message: t('recording.unsaved.toast'),
       detail: t('recording.unsaved.detail'),
     });
   }, [haptics, hasUnsavedChanges, showToast, t]);

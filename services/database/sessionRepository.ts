@@ -1,3 +1,4 @@
+import type { SqlDatabase } from '@/services/SqlDatabase';
 import type { Interruption, Session, TrackPoint } from '@/utils/recording/types';
 
 import type { AppDatabase } from './appDatabase';
@@ -44,9 +45,24 @@ const SELECT_POINTS = `
     acc_m AS accM
   FROM track_points WHERE session_id = ? ORDER BY segment_index, t, id`;
 
-const INSERT_POINT = `
-  INSERT INTO track_points (session_id, segment_index, t, lat, lon, alt_m, acc_m)
-  VALUES (?, ?, ?, ?, ?, ?, ?)`;
+/** Keeps a statement well under SQLite's limit on parameters. */
+const POINTS_PER_STATEMENT = 100;
+
+function insertPoints(connection: SqlDatabase, points: TrackPoint[]): Promise<void> {
+  return connection.runStatement(
+    `INSERT INTO track_points (session_id, segment_index, t, lat, lon, alt_m, acc_m)
+     VALUES ${points.map(() => '(?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
+    points.flatMap(({ sessionId, segmentIndex = 0, t, lat, lon, altM, accM }) => [
+      sessionId,
+      segmentIndex,
+      t,
+      lat,
+      lon,
+      altM,
+      accM,
+    ]),
+  );
+}
 
 function parseSessionRow({ outlineJson, rocksJson, ...row }: SessionRow): Session {
   return {
@@ -86,9 +102,8 @@ export function createSessionRepository(database: AppDatabase): SessionRepositor
           JSON.stringify(session.outline),
           JSON.stringify(session.rocks),
         ]);
-        for (const { sessionId, segmentIndex = 0, t, lat, lon, altM, accM } of newPoints) {
-          const parameters = [sessionId, segmentIndex, t, lat, lon, altM, accM];
-          await connection.runStatement(INSERT_POINT, parameters);
+        for (let start = 0; start < newPoints.length; start += POINTS_PER_STATEMENT) {
+          await insertPoints(connection, newPoints.slice(start, start + POINTS_PER_STATEMENT));
         }
       }),
     deleteSession: (sessionId) =>

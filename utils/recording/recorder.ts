@@ -19,7 +19,7 @@ export interface RecorderState {
   trackChunks: TrackChunk[];
   /** True while changes exist only in memory. Every later write includes them. */
   hasUnsavedChanges: boolean;
-  /** Increases when a session starts, changes state or is deleted, and not for each point. */
+  /** Increases when the stored sessions should be listed again, and not for each point. */
   revision: number;
 }
 
@@ -72,15 +72,18 @@ export function createRecorder({
   let pendingFixes: LocationFix[] = [];
 
   function publishSession(session: Session | null, hasUnsavedChanges = false): void {
-    store.setState((state) => ({
+    const previous = store.getState();
+    const { chunks } = log.track;
+    const hasTrackChanged = chunks.at(-1) !== previous.trackChunks.at(-1);
+    const hasListChanged =
+      session?.state !== previous.session?.state ||
+      hasUnsavedChanges !== previous.hasUnsavedChanges;
+    store.setState({
       session,
       hasUnsavedChanges,
-      trackChunks:
-        state.trackChunks.at(-1) === log.track.chunks.at(-1)
-          ? state.trackChunks
-          : log.track.chunks.slice(),
-      revision: state.revision + (state.session?.state === session?.state ? 0 : 1),
-    }));
+      trackChunks: hasTrackChanged ? chunks.slice() : previous.trackChunks,
+      revision: previous.revision + Number(hasListChanged),
+    });
   }
 
   async function loadSession(): Promise<Session | null> {
@@ -149,12 +152,16 @@ export function createRecorder({
   return {
     store,
 
-    storeFixes: (fixes) =>
-      enqueueTask(async () => {
-        pendingFixes = pendingFixes.concat(fixes);
-        await recordFixes(await loadSession(), pendingFixes);
-        pendingFixes = [];
-      }),
+    storeFixes(fixes) {
+      // Fixes that arrive during a slow write share the next one, so that no backlog builds up.
+      pendingFixes = pendingFixes.concat(fixes);
+      return runOperation(async (session) => {
+        const batch = pendingFixes;
+        if (batch.length === 0) return;
+        await recordFixes(session, batch);
+        pendingFixes = pendingFixes.slice(batch.length);
+      });
+    },
 
     recoverSession: () =>
       runOperation(async (session) => {

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 
 import type { MailMessage } from '@/services/MailComposer';
+import { formatCoordinates } from '@/utils/format/coordinates';
 
 import type { ProblemDraft } from './draft';
 
@@ -16,7 +17,7 @@ export function createReportMessage(
     t('report.message.problem', { category }),
     t('report.message.walk', { walkTitle }),
     ...(gridRef === null ? [] : [t('report.message.gridRef', { gridRef })]),
-    t('report.message.coordinates', { lat: draft.lat.toFixed(5), lon: draft.lon.toFixed(5) }),
+    t('report.message.coordinates', { coordinates: formatCoordinates(draft) }),
     t('report.message.date', { date: format(draft.createdAt, 'd MMMM yyyy, HH:mm') }),
     '',
     draft.text.trim(),

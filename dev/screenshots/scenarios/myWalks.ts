@@ -1,15 +1,10 @@
 import type { PreviewDriver } from '@/dev/screenshots/PreviewDriver';
+import { recordTo } from '@/dev/screenshots/recordingActions';
 import { DAY_WALK_TITLE, type Scenario } from '@/dev/screenshots/scenario';
 
 const WALK_ROW = /MB · /;
 const FINISHED_SESSION_ROW = /Yesterday · /;
 const DAY_MS = 86_400_000;
-
-async function recordTo(driver: PreviewDriver, endM: number): Promise<void> {
-  await driver.press('Record');
-  await driver.getControl('Pause').waitFor();
-  await driver.walkTo(endM);
-}
 
 async function swipeLeft({ page }: PreviewDriver, rowText: RegExp): Promise<void> {
   const box = await page.getByText(rowText).filter({ visible: true }).boundingBox();
@@ -33,13 +28,13 @@ export const SCENARIOS: Record<string, Scenario> = {
 
   async lists(driver, captureState) {
     await driver.startWalk(DAY_WALK_TITLE);
-    await recordTo(driver, 5200);
+    await recordTo(driver, 3200);
     await driver.press('Finish');
     await driver.press('Finish and save');
     await driver.getText('Rocks crossed').waitFor();
     await driver.press('Back');
     await driver.advanceClock(DAY_MS);
-    await recordTo(driver, 7000);
+    await recordTo(driver, 4400);
     await driver.press('Pause');
     await driver.press('Report');
     await driver.press('Path blocked', 'radio');

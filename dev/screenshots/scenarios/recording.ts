@@ -1,11 +1,10 @@
+import { recordTo } from '@/dev/screenshots/recordingActions';
 import { DAY_WALK_TITLE, LONG_TRAIL_TITLE, type Scenario } from '@/dev/screenshots/scenario';
 
 export const SCENARIOS: Record<string, Scenario> = {
   async session(driver, captureState) {
     await driver.startWalk(DAY_WALK_TITLE);
-    await driver.press('Record');
-    await driver.getControl('Pause').waitFor();
-    await driver.walkTo(4300);
+    await recordTo(driver, 4300);
     await captureState('recording', { isMainScreen: true });
     await driver.press('Pause');
     await captureState('paused', { isMainScreen: true });
@@ -25,7 +24,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await captureState('background-notice', { isMainScreen: true });
     await driver.press('Record with the screen on');
     await driver.getControl('Pause').waitFor();
-    await driver.walkTo(600);
+    await driver.walkTo(200);
     await driver.setDeviceAndResume({});
     await captureState('paused-in-background', { isMainScreen: true });
     await driver.press('Resume recording');

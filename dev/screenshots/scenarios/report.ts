@@ -7,7 +7,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   async form(driver, captureState) {
     await driver.setDevice({ platform: 'android', hasMailApp: false });
     await driver.startWalk(DAY_WALK_TITLE);
-    await driver.walkTo(700);
+    await driver.setWalker({ distanceAlongM: 700 });
     await driver.press('Report');
     await captureState('empty', { isMainScreen: true });
     await driver.press('Send by email');

@@ -22,6 +22,17 @@ describe('storing fixes', () => {
     expect(pointCounts).toEqual([1, 1, 2, 2]);
   });
 
+  it('writes the fixes that queue up in one transaction', async () => {
+    const harness = await startTestRecording();
+    const saveSpy = jest.spyOn(harness.sessionRepository, 'saveSession');
+    const fixes = createPoints(0, 3000);
+
+    await Promise.all(fixes.map((fix) => harness.recorder.storeFixes([fix])));
+
+    expect(saveSpy).toHaveBeenCalledTimes(1);
+    expect(await harness.readPoints()).toHaveLength(fixes.length);
+  });
+
   it('stores duplicate and out-of-order fixes once, in time order', async () => {
     const harness = await startTestRecording();
     const fixes = createPoints(0, 100);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { startTestRecording } from '@/test/support/recorderHarness';
 import { createPoint, createPoints, TRACK_START_MS } from '@/test/support/trackFixtures';

@@ -5,12 +5,22 @@ import {
   setFixInterval,
 } from '@/test/support/trackFixtures';
 import { getTestPosition } from '@/test/fixtures/testWalk';
+import { interpolate } from '@/utils/geodesy/interpolate';
 import { addDrift } from '@/utils/position/__tests__/positionFixtures';
 
 import { buildTrack, calculateTrackDistanceM, extendTrack, shouldStoreFix } from '../track';
 import { MAX_CHUNK_POSITION_COUNT } from '../trackChunks';
 
 const FAR_POSITION = getTestPosition(100, 3000);
+
+/** Scales the 5 m that `addDrift` gives on each axis to 5 m RMS of horizontal distance. */
+function addHorizontalError(fixes, seed) {
+  return addDrift(fixes, seed).map((fix, index) => ({
+    ...fix,
+    lat: interpolate(fixes[index].lat, fix.lat, Math.SQRT1_2),
+    lon: interpolate(fixes[index].lon, fix.lon, Math.SQRT1_2),
+  }));
+}
 
 function getDrawnLines(points) {
   return buildTrack(points).chunks.flatMap((chunk) => chunk.geometry.coordinates);
@@ -69,8 +79,8 @@ describe('calculateTrackDistanceM', () => {
     expect(calculateTrackDistanceM(points)).toBe(0);
   });
 
-  it.each([1, 2, 3, 4, 5])('measures a kilometre with drifting error to 3%%, seed %i', (seed) => {
-    const fixes = setFixInterval(addDrift(createPoints(0, 1000, 1.3), seed), 1);
+  it.each([1, 2, 3, 4, 5])('measures a kilometre with 5 m RMS error to 3%%, seed %i', (seed) => {
+    const fixes = setFixInterval(addHorizontalError(createPoints(0, 1000, 1.3), seed), 1);
 
     const distanceM = calculateTrackDistanceM(selectStoredPoints(fixes));
 
