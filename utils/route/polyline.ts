@@ -28,7 +28,7 @@ export interface Projection {
 
 const Y_SCALE = METRES_PER_DEGREE_OF_LATITUDE;
 /** Indexing chunks instead of segments makes the tree this many times cheaper to build. */
-const SEGMENTS_PER_CHUNK = 8;
+const SEGMENTS_PER_CHUNK = 12;
 
 /** Requires at least two vertices, and consecutive vertices that are distinct. */
 export function createPolyline(coords: Polyline['coords']): Polyline {
