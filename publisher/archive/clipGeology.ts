@@ -14,7 +14,7 @@ import Flatbush from 'flatbush';
 import { expandBoundingBox } from '@/utils/geodesy/boundingBox';
 import { clamp } from '@/utils/geodesy/interpolate';
 import type { BoundingBox } from '@/utils/geodesy/types';
-import { measureRing } from '@/utils/geology/ring';
+import { calculateRingBounds } from '@/utils/geology/ring';
 import type { RockUnit } from '@/utils/walkPackage/contentSchemas';
 
 import { COORDINATE_DECIMALS } from '../geometry/rounding';
@@ -73,7 +73,7 @@ function clipOutcrops(outcrops: Outcrop[], bounds: BoundingBox): ClippedOutcrop[
     [west, north],
   ]);
   const candidates = outcrops
-    .map((outcrop) => ({ ...outcrop, box: measureRing(outcrop.rings[0]).bounds }))
+    .map((outcrop) => ({ ...outcrop, box: calculateRingBounds(outcrop.rings[0]) }))
     .filter(({ box }) => box[0] < east && box[2] > west && box[1] < north && box[3] > south)
     .map((outcrop) => ({
       ...outcrop,

@@ -25,6 +25,11 @@ const PHOTO_ENCODINGS = [
 ];
 const ARTWORK_QUALITY = 88;
 const EXTENSIONS: Record<string, string> = { jpeg: 'jpg', png: 'png', webp: 'webp' };
+/** The last bytes of a whole file. */
+const TRAILERS: Record<string, Buffer> = {
+  jpeg: Buffer.from('ffd9', 'hex'),
+  png: Buffer.from('49454e44ae426082', 'hex'),
+};
 
 /** Turns a decoding failure, such as a truncated file, into an error that names the file. */
 export async function decodeImage<Result>(
@@ -42,6 +47,11 @@ export async function decodeImage<Result>(
   }
 }
 
+function hasImageTrailer(bytes: Buffer, format: string): boolean {
+  const trailer = TRAILERS[format];
+  return bytes.subarray(-trailer.length).equals(trailer);
+}
+
 /** Returns the file as it is if re-encoding would gain nothing, or else null. */
 async function readIfReady(image: ImageFile, formats: string[]): Promise<EncodedImage | null> {
   const { format, width, height, space, exif, xmp, iptc, icc, comments } = image.metadata;
@@ -54,10 +64,11 @@ async function readIfReady(image: ImageFile, formats: string[]): Promise<Encoded
   if (!isReady) {
     return null;
   }
-  // Decoding a thumbnail is quick, and proves that the file is whole.
-  await decodeImage(image, (pipeline) => pipeline.resize(16).raw().toBuffer());
   const bytes = await readFile(image.path);
-  return { bytes, extension: EXTENSIONS[format], widthPx: width, heightPx: height };
+  // A file that is truncated, or has data after the image, goes to the decoder instead.
+  return hasImageTrailer(bytes, format)
+    ? { bytes, extension: EXTENSIONS[format], widthPx: width, heightPx: height }
+    : null;
 }
 
 async function encodeResized(
@@ -97,7 +108,7 @@ export async function encodePhoto(image: ImageFile): Promise<EncodedImage> {
 /** For illustrations and selfie overlays, which need sharp edges and transparency. */
 export async function encodeArtwork(image: ImageFile): Promise<EncodedImage> {
   return (
-    (await readIfReady(image, Object.keys(EXTENSIONS))) ??
+    (await readIfReady(image, ['jpeg', 'png'])) ??
     encodeResized(image, MAX_SIZE_PX, (pipeline) =>
       pipeline.webp({ quality: ARTWORK_QUALITY, smartSubsample: true }),
     )

@@ -9,7 +9,7 @@ import {
 
 import { roundTo } from '../geometry/rounding';
 
-const ROCK_INTERVAL_M = 5;
+const ROCK_INTERVAL_M = 10;
 const COARSE_ELEVATION_COUNT = 150;
 /** In the catalogue, a span shorter than this share of the route is too narrow to see. */
 const MIN_COARSE_SPAN_SHARE = 0.002;

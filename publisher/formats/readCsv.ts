@@ -33,7 +33,7 @@ function isHeader(cells: string[], columns: CsvColumns): boolean {
 
 /** The header may follow title rows. The delimiter is the one that separates its columns. */
 function findDelimiter(text: string, columns: CsvColumns): string | undefined {
-  const lines = text.split(/[\r\n]+/);
+  const lines = text.split('\n');
   return DELIMITERS.find((delimiter) =>
     lines.some((line) => isHeader(line.split(delimiter), columns)),
   );
@@ -42,11 +42,10 @@ function findDelimiter(text: string, columns: CsvColumns): string | undefined {
 function parseRows(text: string, delimiter: string): string[][] {
   return parse(text, {
     delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
     ltrim: true,
-  }).map((cells) => cells.map((cell) => cell.replace(/\r\n?/g, '\n').trim()));
+  }).map((cells) => cells.map((cell) => cell.trim()));
 }
 
 /** Returns the field name of each header cell, or undefined for a column that is ignored. */

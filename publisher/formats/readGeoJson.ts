@@ -13,7 +13,7 @@ import {
   type Path,
   type Shape,
 } from '../geometry/shapes';
-import { getErrorMessage, type IssueLog } from '../IssueLog';
+import { getErrorMessage, type IssueLog, type SourceLocation } from '../IssueLog';
 import type { SourceRecord } from './fields';
 import { streamGeoJson } from './streamGeoJson';
 
@@ -99,22 +99,23 @@ function convertProperties(properties: Feature['properties']): SourceRecord['val
   return values;
 }
 
-/** Calls `onFeature` for each shape in the file. Features without valid geometry are skipped. */
+/** Calls `onFeature` for each shape in the file. */
 export async function readGeoJson(
   path: string,
   log: IssueLog,
   onFeature: (feature: SourceFeature) => void,
+  onInvalidGeometry = (location: SourceLocation): void =>
+    log.addError(location, 'The geometry is missing or invalid. Redraw or delete the feature.'),
 ): Promise<void> {
   let isNationalGrid = false;
   let featureCount = 0;
-  const skippedFeatureNumbers: number[] = [];
 
   const handleFeature = (value: unknown): void => {
     const feature = value as Feature | null;
     const location = { path, part: `feature ${++featureCount}` };
     const shapes = feature?.geometry ? listShapes(feature.geometry) : [];
     if (!feature || shapes.length === 0 || !shapes.every(isValidShape)) {
-      skippedFeatureNumbers.push(featureCount);
+      onInvalidGeometry(location);
       return;
     }
     const values = convertProperties(feature.properties);
@@ -145,11 +146,5 @@ export async function readGeoJson(
         `The file is not valid GeoJSON (${getErrorMessage(error)}). Export it again as GeoJSON in UTF-8.`,
       );
     }
-  }
-  if (skippedFeatureNumbers.length > 0) {
-    log.addWarning(
-      { path, part: `feature ${skippedFeatureNumbers[0]}` },
-      `This feature has no valid geometry and is left out (${skippedFeatureNumbers.length} in all).`,
-    );
   }
 }

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import { isMap, isNode, isSeq, LineCounter, parseDocument } from 'yaml';
+import { isMap, isNode, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 
 import type { IssueLog, SourceLocation } from '../IssueLog';
 import { locateField, normalizeName, type SourceRecord } from './fields';
@@ -71,6 +71,17 @@ export async function readYaml(
     log.addError({ path }, `Expected lines of the form "${fieldNames[0]}: value".`);
     return null;
   }
+
+  visit(document, {
+    Scalar: (_, node) => {
+      if (node.type === 'PLAIN' && /^\S/.test(node.comment ?? '')) {
+        log.addWarning(
+          locateNode(node),
+          `"#${node.comment}" is read as a comment. To keep it, put quotation marks around the text.`,
+        );
+      }
+    },
+  });
 
   const fieldLocations: Record<string, SourceLocation> = {};
   const itemLocations: YamlRecord['itemLocations'] = {};

@@ -2,21 +2,22 @@ import { createReadStream } from 'node:fs';
 import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
-import { JSONParser } from '@streamparser/json';
-
-/** Starts each record of a GeoJSON text sequence (RFC 8142). It cannot occur inside JSON. */
-const RECORD_SEPARATOR = '\x1e';
+import { FeatureSplitter } from './FeatureSplitter';
 
 export interface GeoJsonHandlers {
-  /** The `crs` member, which precedes the features. */
+  /** The `crs` member, if it precedes the features. */
   onCrs(crs: unknown): void;
   onFeature(feature: unknown): void;
 }
 
+const CHUNK_BYTES = 1 << 20;
+
 function openStream(path: string): Readable {
-  const file = createReadStream(path);
+  const file = createReadStream(path, { highWaterMark: CHUNK_BYTES });
   // The pipeline destroys its last stream with any error, so the reader of that stream sees it.
-  return path.endsWith('.gz') ? pipeline(file, createGunzip(), () => {}) : file;
+  return path.endsWith('.gz')
+    ? pipeline(file, createGunzip({ chunkSize: CHUNK_BYTES }), () => {})
+    : file;
 }
 
 /**
@@ -24,30 +25,27 @@ function openStream(path: string): Readable {
  * in memory at a time. Rejects if the file is neither.
  */
 export async function streamGeoJson(path: string, handlers: GeoJsonHandlers): Promise<void> {
-  const parser = new JSONParser({ paths: ['$', '$.crs', '$.features.*'], separator: '' });
-  let isInsideDocument = true;
-  parser.onValue = ({ value, key, parent, stack }) => {
-    isInsideDocument = stack.length > 0;
-    if (key === 'crs') {
-      handlers.onCrs(value);
-    } else if (Array.isArray(parent)) {
-      handlers.onFeature(parent.pop());
-    } else {
-      const type = (value as { type?: unknown } | null)?.type;
-      if (type === 'Feature') {
-        handlers.onFeature(value);
-      } else if (type !== 'FeatureCollection') {
-        throw new Error('it has no FeatureCollection or Feature');
+  let documentCount = 0;
+  const splitter = new FeatureSplitter({
+    onCollectionStart: (json) => handlers.onCrs(JSON.parse(json).crs),
+    onCollectionFeature: (json) => handlers.onFeature(JSON.parse(json)),
+    onDocument: (json) => {
+      documentCount++;
+      const document = JSON.parse(json);
+      if (document.type === 'Feature') {
+        handlers.onFeature(document);
+      } else if (document.features?.length !== 0) {
+        throw new SyntaxError('it is not a FeatureCollection or a sequence of features');
       }
-    }
-  };
+    },
+  });
 
   const decoder = new TextDecoder('utf-8', { fatal: true });
   for await (const chunk of openStream(path)) {
-    parser.write(decoder.decode(chunk, { stream: true }).replaceAll(RECORD_SEPARATOR, ''));
+    splitter.write(decoder.decode(chunk, { stream: true }));
   }
-  if (isInsideDocument) {
-    throw new Error('it is empty or truncated');
+  splitter.end();
+  if (documentCount === 0) {
+    throw new SyntaxError('it is empty');
   }
-  parser.end();
 }

@@ -3,7 +3,7 @@ import {
   METRES_PER_DEGREE_OF_LATITUDE,
 } from '@/utils/geodesy/distance';
 import type { BoundingBox } from '@/utils/geodesy/types';
-import { measureRing, type Ring } from '@/utils/geology/ring';
+import { calculateRingArea, calculateRingBounds, type Ring } from '@/utils/geology/ring';
 import type { HistoryFeature, RockUnit } from '@/utils/walkPackage/contentSchemas';
 
 /** The GeoJSON geometries that a package can hold. */
@@ -56,13 +56,13 @@ export function mapPositions(
 
 export function calculateShapeBounds(shape: Shape): BoundingBox {
   const paths = listPaths(shape);
-  return measureRing(paths.length === 1 ? paths[0] : paths.flat()).bounds;
+  return calculateRingBounds(paths.length === 1 ? paths[0] : paths.flat());
 }
 
 export function calculatePolygonAreaM2([boundary, ...holes]: Path[]): number {
   const area = holes.reduce(
-    (remainder, hole) => remainder - measureRing(hole).area,
-    measureRing(boundary).area,
+    (remainder, hole) => remainder - calculateRingArea(hole),
+    calculateRingArea(boundary),
   );
   return area * METRES_PER_DEGREE_OF_LATITUDE * calculateMetresPerDegreeOfLongitude(boundary[0][1]);
 }

@@ -40,7 +40,7 @@ const OVERVIEW_TILE_FRACTION = 0.3;
 const CORRIDOR_MARGIN_M = 2000;
 /** These margins fill a phone screen centred on the route. Terrain tiles are drawn half as wide. */
 const VECTOR_MARGIN_TILES = 1.35;
-const TERRAIN_MARGIN_TILES = 2;
+const TERRAIN_MARGIN_TILES = 1.6;
 const MAX_MARGIN_M = 80_000;
 
 export function formatTilePath(template: string, { z, x, y }: TileId): string {
@@ -93,7 +93,7 @@ export function calculateMapExtent(routePoints: LatLon[], routeIndex: RouteIndex
     (OVERVIEW_TILE_FRACTION * calculateTileWidthM(0, lat)) / calculateLongestSideM(routeBounds),
   );
   const minZoom = clamp(Math.floor(overviewZoom), LOWEST_MIN_ZOOM, HIGHEST_MIN_ZOOM);
-  const terrainMarginM = calculateMarginM(TERRAIN_MARGIN_TILES + 1, minZoom + 1, lat);
+  const terrainMarginM = calculateMarginM(TERRAIN_MARGIN_TILES + 1.5, minZoom + 1, lat);
   return {
     routeBounds,
     corridorBounds: expandBoundingBox(routeBounds, CORRIDOR_MARGIN_M),

@@ -42,13 +42,18 @@ function getTileProperties(feature: MapFeature, zoom: number): TileFeatureProper
   };
 }
 
+/** A label belongs to one tile; the copies in its neighbours' buffers would never be drawn. */
+function isInsideTile(point: [x: number, y: number]): boolean {
+  return point.every((value) => value >= 0 && value < TILE_EXTENT);
+}
+
 /** Lines and areas with the same properties become one feature, which is smaller to store. */
 function createBasemapLayers(index: GeoJSONVT, features: MapFeature[], tile: TileId): TileLayers {
   const layers: TileLayers = {};
   const mergedGeometries = new Map<string, [number, number][][]>();
   for (const slice of index.getTile(tile.z, tile.x, tile.y)?.features ?? []) {
     const feature = features[Number(slice.id)];
-    if (feature.minZoom > tile.z) {
+    if (feature.minZoom > tile.z || (slice.type === 1 && !isInsideTile(slice.geometry[0]))) {
       continue;
     }
     const tags = getTileProperties(feature, tile.z);

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { readGeoJson } from '../formats/readGeoJson';
-import type { IssueLog } from '../IssueLog';
+import { readGeoJson, type SourceFeature } from '../formats/readGeoJson';
+import type { IssueLog, SourceLocation } from '../IssueLog';
 import { createMapFeatures, type MapFeature } from '../map/mapFeatures';
 import { intersectsCoverage, type TileCoverage } from '../map/tileCoverage';
 
@@ -26,16 +26,26 @@ export async function readBasemap(
   log: IssueLog,
 ): Promise<MapFeature[][]> {
   const featureLists = coverages.map((): MapFeature[] => []);
-  if (path) {
-    await readGeoJson(path, log, ({ shape, values }) => {
-      for (const feature of createMapFeatures(shape, values)) {
-        coverages.forEach((coverage, index) => {
-          if (intersectsCoverage(coverage, feature.minZoom, feature.bounds)) {
-            featureLists[index].push(feature);
-          }
-        });
-      }
-    });
+  if (!path) {
+    return featureLists;
+  }
+  const addFeature = ({ shape, values }: SourceFeature): void => {
+    for (const feature of createMapFeatures(shape, values)) {
+      coverages.forEach((coverage, index) => {
+        if (intersectsCoverage(coverage, feature.minZoom, feature.bounds)) {
+          featureLists[index].push(feature);
+        }
+      });
+    }
+  };
+  // The publisher's user did not draw this data, so a broken feature must not stop the build.
+  const invalidLocations: SourceLocation[] = [];
+  await readGeoJson(path, log, addFeature, (location) => invalidLocations.push(location));
+  if (invalidLocations.length > 0) {
+    log.addWarning(
+      invalidLocations[0],
+      `The geometry is missing or invalid, so it is left out (${invalidLocations.length} in all).`,
+    );
   }
   return featureLists;
 }
