@@ -1,14 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PeriodBadge } from '@/components/badges/PeriodBadge';
 import { TouchTarget } from '@/components/buttons/TouchTarget';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { Sheet, SHEET_CLOSE_BUTTON_CLEARANCE } from '@/components/modals/Sheet';
 import { AppText } from '@/components/text/AppText';
-import { SPACING } from '@/constants/layout';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useAgeFormatters } from '@/hooks/format/useAgeFormatters';
 import { findRockPeriod } from '@/utils/timescale/rockPeriod';
@@ -25,12 +25,12 @@ const FACTS = [
   { field: 'flora', icon: 'sprout' },
 ] as const satisfies { field: keyof RockUnit; icon: IconName }[];
 
-interface RockUnitSheetProps {
+/** The window width, divided by the font scale, below which a long name needs the icon's space. */
+const MIN_ICON_WINDOW_WIDTH = 360;
+
+interface RockUnitSheetProps extends Omit<ComponentProps<typeof Sheet>, 'title' | 'children'> {
   walk: WalkContent;
   rockUnit: RockUnit;
-  onClose(): void;
-  hasBackdrop?: boolean;
-  maxHeightRatio?: number;
 }
 
 /** Describes a rock and the world that it formed in. Hidden while another screen is focused. */
@@ -38,13 +38,14 @@ export function RockUnitSheet({ walk, rockUnit, ...sheetProps }: RockUnitSheetPr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   if (!isFocused) return null;
 
   return (
     <Sheet {...sheetProps}>
       <View>
         <View style={styles.header}>
-          <RockIcon rock={rockUnit} />
+          {windowWidth / fontScale >= MIN_ICON_WINDOW_WIDTH && <RockIcon rock={rockUnit} />}
           <AppText variant="title" role="heading" style={styles.name}>
             {rockUnit.name}
           </AppText>
@@ -99,6 +100,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    minHeight: MIN_TARGET_SIZE,
     paddingRight: SHEET_CLOSE_BUTTON_CLEARANCE,
   },
   name: { flex: 1 },

@@ -1,9 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/theme/ThemeProvider';
 import { getCompassPoint } from '@/utils/geodesy/bearing';
 import { splitCaption } from '@/utils/photoGuide/caption';
 import type { Photo } from '@/utils/walkPackage/contentSchemas';
@@ -16,23 +18,35 @@ interface PhotoCaptionProps {
 /** Its height does not depend on the text, so the photo keeps its size from page to page. */
 export function PhotoCaption({ photo, isShort }: PhotoCaptionProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { heading, body } = splitCaption(photo.caption);
   const direction = t(`compass.${getCompassPoint(photo.bearingDeg)}`);
   return (
-    <ScrollView style={styles.caption} contentContainerStyle={styles.content}>
-      <AppText variant={isShort ? 'heading' : 'title'} role="heading" aria-live="polite">
-        {heading || t('photoGuide.head', { direction })}
-      </AppText>
-      {body !== '' && (
-        <AppText variant={isShort ? 'detail' : 'body'} color="secondaryText">
-          {body}
+    <View style={styles.caption}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <AppText variant={isShort ? 'heading' : 'title'} role="heading" aria-live="polite">
+          {heading || t('photoGuide.head', { direction })}
         </AppText>
-      )}
-    </ScrollView>
+        {body !== '' && (
+          <AppText variant={isShort ? 'detail' : 'body'} color="secondaryText">
+            {body}
+          </AppText>
+        )}
+      </ScrollView>
+      <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { flex: 1, minHeight: 104 },
+  caption: { flex: 1, minHeight: 118 },
+  fade: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    height: SPACING.lg,
+    pointerEvents: 'none',
+  },
   content: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

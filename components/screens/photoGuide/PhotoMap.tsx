@@ -4,8 +4,9 @@ import { WalkMap } from '@/components/map/WalkMap';
 import type { Photo } from '@/utils/walkPackage/contentSchemas';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
-const MINI_MAP_ZOOM = 14;
-const EXPANDED_MAP_ZOOM = 15;
+/** The padding centres the whole pin rather than its tip. */
+const MINI_MAP_VIEW = { zoom: 14, padding: { top: 36, right: 0, bottom: 0, left: 0 } };
+const EXPANDED_MAP_VIEW = { zoom: 14.5 };
 
 export interface PhotoMapProps {
   walk: WalkContent;
@@ -25,7 +26,7 @@ export function PhotoMap({
   return (
     <WalkMap
       walk={walk}
-      camera={{ center: position, zoom: isExpanded ? EXPANDED_MAP_ZOOM : MINI_MAP_ZOOM }}
+      camera={{ center: position, ...(isExpanded ? EXPANDED_MAP_VIEW : MINI_MAP_VIEW) }}
       interactive={isExpanded}
       pin={{ position, kind: 'photo' }}
       hasWalker={hasWalker}

@@ -8,6 +8,7 @@ import {
 
 import { ImageViewer } from '@/components/modals/ImageViewer';
 import { useServices } from '@/context/services/ServicesContext';
+import { splitCaption } from '@/utils/photoGuide/caption';
 import { PAGER_WINDOW_SIZE, updatePagerWindow } from '@/utils/photoGuide/pagerWindow';
 import type { Photo } from '@/utils/walkPackage/contentSchemas';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
@@ -78,7 +79,8 @@ export function PhotoPager({ walk, index, onSwipe }: PhotoPagerProps): ReactElem
       {enlargedPhoto && (
         <ImageViewer
           uri={getUri(enlargedPhoto)}
-          caption={enlargedPhoto.caption}
+          title={splitCaption(enlargedPhoto.caption).heading}
+          caption={splitCaption(enlargedPhoto.caption).body}
           onClose={() => setEnlargedPhoto(null)}
         />
       )}

@@ -1,7 +1,32 @@
+import type { PreviewDriver } from '@/dev/screenshots/PreviewDriver';
 import { DAY_WALK_TITLE, type Scenario } from '@/dev/screenshots/scenario';
+import { DATA_FILES } from '@/utils/walkPackage/packageLayout';
 
 const BIRMINGHAM = { lat: 52.4796, lon: -1.9026 };
 const MAIN_SCREEN = { isMainScreen: true };
+
+async function swipeToNextPhoto({ page }: PreviewDriver): Promise<void> {
+  await page.mouse.move(340, 300);
+  await page.mouse.down();
+  await page.mouse.move(60, 300, { steps: 6 });
+  await page.mouse.up();
+}
+
+/** Every sample walk has photos, so this empties the photo list in the stand-in's file store. */
+async function removeInstalledPhotos({ page }: PreviewDriver): Promise<void> {
+  await page.evaluate(async (fileName) => {
+    const request = indexedDB.open('trilobite-way-files');
+    await new Promise((resolve) => request.addEventListener('success', resolve));
+    const transaction = request.result.transaction('files', 'readwrite');
+    const files = transaction.objectStore('files');
+    const keysRequest = files.getAllKeys();
+    keysRequest.addEventListener('success', () => {
+      const path = keysRequest.result.find((key) => String(key).endsWith(`/${fileName}`));
+      files.put({ path, blob: new Blob(['[]']) });
+    });
+    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
+  }, DATA_FILES.photos);
+}
 
 export const SCENARIOS: Record<string, Scenario> = {
   async trail(driver, captureState) {
@@ -10,7 +35,8 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Photos');
     await driver.getText(/^Following you/).waitFor();
     await captureState('following', MAIN_SCREEN);
-    await driver.press('Next photo');
+    await swipeToNextPhoto(driver);
+    await driver.getText('Back to where I am').waitFor();
     await captureState('browsing');
     await driver.press('Back to where I am');
     await driver.press('Expand the map');
@@ -36,5 +62,14 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Enlarge the photo');
     await driver.press('Zoom in');
     await captureState('zoomed');
+  },
+
+  async empty(driver, captureState) {
+    await driver.downloadWalk(DAY_WALK_TITLE);
+    await removeInstalledPhotos(driver);
+    await driver.relaunch();
+    await driver.openWalk(DAY_WALK_TITLE);
+    await driver.press('Virtual walk');
+    await captureState('no-photos', MAIN_SCREEN);
   },
 };

@@ -16,6 +16,8 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.setDevice({ allowsCamera: true });
     await driver.press('Retry');
     await captureState('camera', MAIN_SCREEN);
+    await driver.press('Make it larger');
+    await driver.press('Move it to the next corner');
     await driver.press('Take photo');
     await captureState('review', MAIN_SCREEN);
     await driver.press('Save to photos');

@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
-  cover: { pointerEvents: 'none' },
+  cover: { top: -1, pointerEvents: 'none' },
   headerText: { flex: 1 },
 });
