@@ -109,7 +109,7 @@ const DEFINITIONS = {
   'wyre-coalfield': {
     title: 'Coal beneath the Severn',
     caption:
-      'The coal seams dip gently eastwards under younger sandstone, so each new pit needed a deeper shaft than the last.',
+      'The coal seams dip gently eastwards under younger sandstone, so the pit across the river needed the deepest shaft.',
     leftEnd: 'West',
     rightEnd: 'East',
     surface: '0,80 12,72 24,84 36,88 48,74 58,60 68,72 82,84 100,88',

@@ -120,7 +120,7 @@ export const LAKES: LakeDefinition[] = [
   { name: 'Eastnor Lake', centre: '52.029,-2.384=150' },
   { name: 'Newent Lake', centre: '51.9345,-2.4035=80' },
   { centre: '52.0408,-2.3443=42' },
-  { centre: '52.3108,-2.3372=45' },
+  { centre: '52.3114,-2.3366=45' },
   { centre: '52.0958,-2.3316=32' },
   { centre: '52.4565,-2.3668=38' },
 ];

@@ -10,7 +10,7 @@ import {
 import { ROCK_UNIT_IDS, type RockUnitId } from '../content/rockUnits';
 import { measureBufferDistances, measureOutlineDistances } from '../geometry/distanceField';
 import { createNoise } from '../geometry/noise';
-import type { Point } from '../geometry/plane';
+import { interpolatePoint, type Point } from '../geometry/plane';
 import { interpolateSpline } from '../geometry/polyline';
 import {
   createFilledRaster,
@@ -101,15 +101,41 @@ export function getRockUnitIdAt({ unitIndexes, margins }: Geology, point: Point)
   return ROCK_UNIT_IDS[unitIndexes[getCellAt(margins, point)]];
 }
 
-export function traceRockUnit(
-  { unitIndexes, margins }: Geology,
-  rockUnitId: RockUnitId,
-): Polygon[] {
+export function traceRockUnit(geology: Geology, rockUnitId: RockUnitId): Polygon[] {
+  const { unitIndexes, margins } = geology;
   const unitIndex = ROCK_UNIT_IDS.indexOf(rockUnitId);
   const values = new Float32Array(unitIndexes.length);
   for (let cell = 0; cell < values.length; cell++) {
     const marginM = margins.values[cell] + MIN_MARGIN_M;
     values[cell] = unitIndexes[cell] === unitIndex ? marginM : -marginM;
   }
-  return tracePolygons({ ...margins, values });
+  return tracePolygons({ ...margins, values }).map((rings) =>
+    rings.map((ring) => extendToJunctions(geology, ring)),
+  );
+}
+
+/**
+ * Where three or more edges enter the square between four cells, each contour cuts a corner and
+ * leaves a gap in the middle. Routing them all through the square's centre closes it.
+ */
+function extendToJunctions({ unitIndexes, margins }: Geology, ring: Point[]): Point[] {
+  const { columnCount, rowCount, cellSizeM } = margins;
+  return ring.flatMap((point, index) => {
+    if (index === 0) return [point];
+    const midpoint = interpolatePoint(ring[index - 1], point, 0.5);
+    const column = Math.round(midpoint.x / cellSizeM);
+    const row = Math.round(midpoint.y / cellSizeM);
+    if (column === 0 || column === columnCount || row === 0 || row === rowCount) return [point];
+    const northEast = row * columnCount + column;
+    const corners = [
+      northEast,
+      northEast - 1,
+      northEast - 1 - columnCount,
+      northEast - columnCount,
+    ];
+    const edgeCount = corners.filter(
+      (cell, corner) => unitIndexes[cell] !== unitIndexes[corners[(corner + 1) % 4]],
+    ).length;
+    return edgeCount > 2 ? [{ x: column * cellSizeM, y: row * cellSizeM }, point] : [point];
+  });
 }

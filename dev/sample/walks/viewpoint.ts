@@ -1,4 +1,4 @@
-import booleanPointInPolygon from '@turf/boolean-point-in-polygon';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import { calculateTurnDeg } from '@/utils/geodesy/bearing';
 import { clamp } from '@/utils/geodesy/interpolate';

@@ -35,8 +35,8 @@ export const DAY_WALKS: WalkDefinition[] = [
     ],
     diagramIds: ['malvern-ridge', 'gullet-unconformity'],
     cover: {
-      camera: '52.047,-2.374',
-      target: '52.054,-2.35',
+      camera: '52.07,-2.36',
+      target: '52.058,-2.35',
       light: 'midday',
       setting: 'pasture',
       features: [{ kind: 'fork', side: 'right' }],
@@ -107,9 +107,9 @@ export const DAY_WALKS: WalkDefinition[] = [
     ],
     diagramIds: ['malvern-ridge', 'silurian-scarps'],
     cover: {
-      camera: '52.094,-2.357',
-      target: 'Worcestershire Beacon',
-      light: 'evening',
+      camera: '52.135,-2.325',
+      target: 'North Hill',
+      light: 'midday',
       setting: 'heath',
       features: [{ kind: 'quarry', side: 'right', colorHex: '#a08583', structure: 'massive' }],
     },
@@ -134,7 +134,7 @@ export const DAY_WALKS: WalkDefinition[] = [
     selfieSpots: [],
     diagramIds: ['may-hill-dome', 'silurian-scarps'],
     cover: {
-      camera: '51.872,-2.466',
+      camera: '51.902,-2.462',
       target: 'May Hill',
       light: 'morning',
       setting: 'orchard',

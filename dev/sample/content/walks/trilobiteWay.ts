@@ -30,7 +30,7 @@ export const TRILOBITE_WAY: WalkDefinition = {
       end: { name: 'Stourport', facilities: ['parking', 'toilet', 'cafe'] },
     },
     {
-      via: 'Areley Kings; Redstone Rock; 52.312,-2.282; Astley; 52.3088,-2.338; 52.3062,-2.3505',
+      via: 'Areley Kings; Redstone Rock; 52.312,-2.282; Astley; Shavers End Quarry; 52.3062,-2.3505',
       end: { name: 'Abberley', facilities: ['parking'] },
     },
     {
@@ -121,8 +121,8 @@ export const TRILOBITE_WAY: WalkDefinition = {
   ],
   diagramIds: ['malvern-ridge', 'severn-terraces', 'wyre-coalfield', 'may-hill-dome'],
   cover: {
-    camera: '52.085,-2.385',
-    target: '52.1,-2.339',
+    camera: '52.03,-2.325',
+    target: '52.05,-2.35',
     light: 'evening',
     setting: 'pasture',
     features: [],

@@ -23,6 +23,15 @@ describe('paintRockUnit', () => {
   });
 });
 
+it('leaves no gap where three rock units meet', () => {
+  const geology = createUniformGeology(template, 'lias');
+  paintRockUnit(geology, 'penarth', (cell) => 1010 - getCellCentre(template, cell).x);
+  paintRockUnit(geology, 'helsby', (cell) => 2010 - getCellCentre(template, cell).y);
+  for (const id of ['lias', 'penarth', 'helsby'] as const) {
+    expect(traceRockUnit(geology, id)[0][0]).toContainEqual({ x: 1000, y: 2000 });
+  }
+});
+
 describe('carveStreams', () => {
   const noise = createNoise('test', 1500, 2);
   const heights = mapRaster(template, (point) => 50 + point.y * 0.03 + 15 * noise(point));
