@@ -41,6 +41,7 @@ export async function startStaticHost(
 ): Promise<StaticHost> {
   const server = createServer(async (request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
+    response.setHeader('Access-Control-Allow-Headers', 'Cache-Control');
     response.setHeader('Cache-Control', 'no-store');
     try {
       response.end(await readResponseBody(directory, new URL(request.url ?? '/', 'http://host')));

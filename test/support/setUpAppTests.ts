@@ -6,7 +6,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The icon font is embedded in a phone build, so it never loads asynchronously.
+// Loading the icon font would update every icon after its test has moved on.
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined }));
 
 // The published mock omits `onDismiss`, which is how a sheet reports that it has closed.
