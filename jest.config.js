@@ -1,7 +1,14 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const LOGIC_DIRECTORIES = ['utils', 'constants', 'publisher', 'dev', 'services/database'];
-const APP_DIRECTORIES = ['app', 'components', 'context', 'hooks', 'plugins', 'services/device'];
+const LOGIC_DIRECTORIES = [
+  'utils',
+  'constants',
+  'publisher',
+  'dev',
+  'plugins',
+  'services/database',
+];
+const APP_DIRECTORIES = ['app', 'components', 'context', 'hooks', 'services/device'];
 
 /** Packages that publish only ES modules, which Jest must transform to CommonJS. */
 const ES_MODULE_PACKAGES = [
@@ -34,6 +41,8 @@ const common = {
 const nodeProject = {
   ...common,
   testEnvironment: 'node',
+  // Looking up a global through Jest's sandbox is slow enough to dominate the geometry tests.
+  sandboxInjectedGlobals: ['Math'],
   transform: {
     '\\.(m?js|tsx?)$': [
       'babel-jest',
