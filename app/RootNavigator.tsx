@@ -26,6 +26,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// On iOS 26 the back swipe would start anywhere, and compete with the maps, pagers and charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // Not `presentation: 'modal'`: a native modal would cover the sheets and toasts on iOS.
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
@@ -53,7 +56,7 @@ export function RootNavigator(): ReactElement {
     >
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="WalkDetail">
             {({ route }) => <WalkDetailScreen {...route.params} />}

@@ -7,7 +7,7 @@ import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { RockSummary } from '@/utils/walkPackage/contentSchemas';
 
-const COLLAPSED_ROCK_COUNT = 8;
+const COLLAPSED_ROCK_COUNT = 5;
 
 /** Names the colours of a rock profile or strip. A long list starts collapsed. */
 export function RockKey({ rocks }: { rocks: RockSummary[] }): ReactElement {

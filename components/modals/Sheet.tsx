@@ -25,6 +25,8 @@ interface SheetProps extends PropsWithChildren {
   hasBackdrop?: boolean;
   /** The largest share of the window's height. Taller content scrolls. */
   maxHeightRatio?: number;
+  /** Reports the height that the sheet covers, each time it comes to rest. */
+  onHeightChange?(height: number): void;
 }
 
 /**
@@ -36,6 +38,7 @@ export function Sheet({
   title,
   hasBackdrop = true,
   maxHeightRatio = 0.88,
+  onHeightChange,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -44,16 +47,33 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
 
   useEffect(() => {
+    isMountedRef.current = true;
     modalRef.current?.present();
-    return appLifecycle.interceptBackButton(() => modalRef.current?.dismiss());
+    const releaseBackButton = appLifecycle.interceptBackButton(() => modalRef.current?.dismiss());
+    return () => {
+      isMountedRef.current = false;
+      releaseBackButton();
+    };
   }, [appLifecycle]);
+
+  // The library also reports the end of the animation that follows unmounting. By then the
+  // caller may have opened another sheet, which `onClose` would close.
+  function handleDismiss(): void {
+    if (isMountedRef.current) onClose();
+  }
+
+  function handleRest(snapIndex: number, offsetFromTopInset: number): void {
+    if (snapIndex >= 0) onHeightChange?.(windowHeight - insets.top - offsetFromTopInset);
+  }
 
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
+      onChange={handleRest}
       stackBehavior="push"
       // As one accessible element, the sheet would hide its controls from VoiceOver.
       accessible={false}

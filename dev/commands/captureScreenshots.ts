@@ -6,6 +6,7 @@ import { program } from 'commander';
 
 import { startMetroServer } from '@/dev/host/metroServer';
 import { startStaticHost } from '@/dev/host/staticHost';
+import { ensureSampleCatalogue } from '@/dev/sample/ensureSampleCatalogue';
 import { getChromiumLaunchOptions } from '@/dev/screenshots/chromium';
 import { writeContactSheets } from '@/dev/screenshots/contactSheet';
 import { runScenario } from '@/dev/screenshots/runScenario';
@@ -27,9 +28,7 @@ async function startPreview(catalogueUrl: string): Promise<string> {
 }
 
 async function captureScreenshots(filter: string, options: Options): Promise<void> {
-  const catalogueDirectory =
-    options.catalogue ??
-    (await require('@/dev/sample/ensureSampleCatalogue').ensureSampleCatalogue(console.log));
+  const catalogueDirectory = options.catalogue ?? (await ensureSampleCatalogue(console.log));
   const { catalogueUrl } = await startStaticHost(catalogueDirectory, 0);
   const previewUrl = `${options.preview ?? (await startPreview(catalogueUrl))}?${new URLSearchParams({ catalogueUrl })}`;
   const browser = await chromium.launch(getChromiumLaunchOptions());
