@@ -7,10 +7,6 @@ import type { BoundingBox, LatLon } from '@/utils/geodesy/types';
 /** A GeoJSON linear ring of [lon, lat] vertices. */
 export type Ring = [lon: number, lat: number][];
 
-export function measureRing(ring: Ring): { bounds: BoundingBox; area: number } {
-  return { bounds: calculateRingBounds(ring), area: calculateRingArea(ring) };
-}
-
 export function calculateRingBounds(ring: Ring): BoundingBox {
   return calculatePairExtent(ring, 0, ring.length - 1);
 }

@@ -1,12 +1,7 @@
 import { z } from 'zod';
 
 import { rockProfileSchema } from './contentSchemas';
-import {
-  boundingBoxSchema,
-  coordinatePairSchema,
-  latLonShape,
-  walkIdSchema,
-} from './primitiveSchemas';
+import { boundingBoxSchema, latLonLineSchema, latLonShape, walkIdSchema } from './primitiveSchemas';
 
 export const FORMAT_VERSION = 1;
 
@@ -49,7 +44,7 @@ export const walkDetailsSchema = z.object({
   /** Empty for a walk that is not divided into stages. */
   stages: z.array(stageSchema),
   /** The route, simplified for a thumbnail. */
-  outline: z.array(coordinatePairSchema).min(2),
+  outline: latLonLineSchema,
   /** Coarser than the profile inside the package. */
   rockProfile: rockProfileSchema,
 });

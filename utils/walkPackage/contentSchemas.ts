@@ -5,7 +5,7 @@ import {
   areaGeometrySchema,
   bearingSchema,
   colorHexSchema,
-  coordinatePairSchema,
+  latLonLineSchema,
   entryNameSchema,
   geometrySchema,
   idSchema,
@@ -34,7 +34,7 @@ export const routeLineSchema = z.object({
   walkId: walkIdSchema,
   segmentOrder: z.int().nonnegative(),
   title: z.string(),
-  coords: z.array(coordinatePairSchema).min(2),
+  coords: latLonLineSchema,
 });
 export type RouteLine = z.infer<typeof routeLineSchema>;
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createCoordinateListSchema } from './coordinateListSchema';
+
 /** Lower-case letters, digits and hyphens: safe as a directory name and in a URL. */
 export const walkIdSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/);
 export const idSchema = z.string().min(1);
@@ -11,8 +13,8 @@ export const ageMaSchema = z.number().min(0).max(4600);
 
 export const latLonShape = { lat: latitudeSchema, lon: longitudeSchema };
 
-/** A [lat, lon] pair. GeoJSON geometries use the opposite order. */
-export const coordinatePairSchema = z.tuple([latitudeSchema, longitudeSchema]);
+/** A line of [lat, lon] pairs. GeoJSON geometries use the opposite order. */
+export const latLonLineSchema = createCoordinateListSchema('latLon', 2);
 
 /** West, south, east, north. */
 export const boundingBoxSchema = z
@@ -28,8 +30,8 @@ export const entryNameSchema = z
   .regex(/^[A-Za-z0-9][\w.-]*(\/[A-Za-z0-9][\w.-]*)*$/);
 
 const positionSchema = z.tuple([longitudeSchema, latitudeSchema]);
-const lineSchema = z.array(positionSchema).min(2);
-const ringsSchema = z.array(z.array(positionSchema).min(4)).min(1);
+const lineSchema = createCoordinateListSchema('lonLat', 2);
+const ringsSchema = z.array(createCoordinateListSchema('lonLat', 4)).min(1);
 
 export const areaGeometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Polygon'), coordinates: ringsSchema }),
