@@ -53,7 +53,7 @@ describe('before a download', () => {
 
     await press('Café');
 
-    expect(screen.getByText(/Check its opening times/)).toBeOnTheScreen();
+    expect(screen.getByText(/Check opening times/)).toBeOnTheScreen();
   });
 
   test('nothing opens the map or the photos', async () => {

@@ -80,7 +80,10 @@ export function CatalogueScreen(): ReactElement {
               <Banner
                 icon="cloud-off-outline"
                 title={t('catalogue.offline')}
-                action={{ label: t('common.retry'), onPress: handleRefresh }}
+                action={{
+                  label: t(isRefreshing ? 'catalogue.refreshing' : 'common.retry'),
+                  onPress: handleRefresh,
+                }}
               />
             )}
           </View>

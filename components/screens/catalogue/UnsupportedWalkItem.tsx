@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/icons/IconTile';
 import { AppText } from '@/components/text/AppText';
 
-import { rowStyles, THUMBNAIL_SIZE } from './rowLayout';
+import { rowStyles, useThumbnailSize } from './rowLayout';
 
 export function UnsupportedWalkItem({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
+  const thumbnailSize = useThumbnailSize();
   return (
     <View accessible style={rowStyles.row}>
-      <IconTile icon="cellphone-arrow-down" size={THUMBNAIL_SIZE} />
+      <IconTile icon="cellphone-arrow-down" size={thumbnailSize} />
       <View style={rowStyles.text}>
         <AppText variant="heading">{title}</AppText>
         <AppText variant="caption" color="secondaryText">

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TouchTarget } from '@/components/buttons/TouchTarget';
 import { Banner } from '@/components/feedback/Banner';
@@ -11,6 +11,9 @@ import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import type { Difficulty, Facility, WalkDetails } from '@/utils/walkPackage/catalogueSchema';
 
 type WalkFeature = Difficulty | Facility | 'selfies';
+
+/** Fits the longest word of a label, and five badges on the narrowest phone. */
+const MIN_BADGE_WIDTH = 57;
 
 const FEATURE_ICONS: Record<WalkFeature, IconName> = {
   easy: 'walk',
@@ -25,6 +28,7 @@ const FEATURE_ICONS: Record<WalkFeature, IconName> = {
 /** The difficulty and facilities. A tap on a badge shows what it means. */
 export function FeatureBadges({ details }: { details: WalkDetails }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [openFeature, setOpenFeature] = useState<WalkFeature | null>(null);
   const features: WalkFeature[] = [details.difficulty, ...details.facilities];
   const allFeatures: WalkFeature[] = details.hasSelfies ? [...features, 'selfies'] : features;
@@ -39,7 +43,7 @@ export function FeatureBadges({ details }: { details: WalkDetails }): ReactEleme
               key={feature}
               aria-expanded={isOpen}
               onPress={() => setOpenFeature(isOpen ? null : feature)}
-              style={styles.badge}
+              style={[styles.badge, { flexBasis: MIN_BADGE_WIDTH * Math.max(fontScale, 1) }]}
             >
               <IconTile
                 icon={FEATURE_ICONS[feature]}
@@ -67,7 +71,7 @@ export function FeatureBadges({ details }: { details: WalkDetails }): ReactEleme
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: SPACING.xs },
-  badge: { alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  badge: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
   label: { textAlign: 'center' },
 });

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.xl,
+    columnGap: 20,
     rowGap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.md,

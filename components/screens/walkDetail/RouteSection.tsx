@@ -27,28 +27,14 @@ export function RouteSection({ details, isInstalled }: RouteSectionProps): React
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { walkId, start, finish, isCircular } = details;
-  const tileStyle = [styles.tile, { backgroundColor: colors.surface }];
+  const tileStyle = [styles.tile, { backgroundColor: colors.background }];
   const outline = (
     <LineOutline lines={[details.outline]} size={OUTLINE_SIZE} color={colors.route} />
   );
 
   return (
     <Section title={t('walkDetail.route.title')}>
-      <View style={styles.row}>
-        {isInstalled ? (
-          <TouchTarget
-            aria-label={t('walkDetail.route.openMap')}
-            onPress={() => navigation.navigate('RouteMap', { walkId })}
-            style={tileStyle}
-          >
-            {outline}
-            <View style={[styles.expandIcon, { backgroundColor: colors.floating }]}>
-              <Icon name="arrow-expand" size={16} />
-            </View>
-          </TouchTarget>
-        ) : (
-          <View style={tileStyle}>{outline}</View>
-        )}
+      <View style={[styles.card, { backgroundColor: colors.surface }]}>
         <View style={styles.ends}>
           <RouteEnd
             label={t(isCircular ? 'walkDetail.route.startAndFinish' : 'walkDetail.route.start')}
@@ -56,6 +42,20 @@ export function RouteSection({ details, isInstalled }: RouteSectionProps): React
           />
           {!isCircular && <RouteEnd label={t('walkDetail.route.finish')} position={finish} />}
         </View>
+        {isInstalled ? (
+          <TouchTarget
+            aria-label={t('walkDetail.route.openMap')}
+            onPress={() => navigation.navigate('RouteMap', { walkId })}
+            style={tileStyle}
+          >
+            {outline}
+            <View style={[styles.expandIcon, { backgroundColor: colors.surface }]}>
+              <Icon name="arrow-expand" size={16} />
+            </View>
+          </TouchTarget>
+        ) : (
+          <View style={tileStyle}>{outline}</View>
+        )}
       </View>
     </Section>
   );
@@ -76,8 +76,15 @@ function RouteEnd({ label, position }: { label: string; position: LatLon }): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  tile: { padding: SPACING.sm, borderRadius: RADIUS.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.md,
+  },
+  tile: { padding: SPACING.sm, borderRadius: RADIUS.sm },
   expandIcon: { position: 'absolute', top: 6, right: 6, padding: 5, borderRadius: RADIUS.pill },
   ends: { flex: 1, gap: SPACING.md },
 });

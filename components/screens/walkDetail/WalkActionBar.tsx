@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/buttons/Button';
 import { IconTile } from '@/components/icons/IconTile';
+import { BottomBar } from '@/components/layout/BottomBar';
 import { AppText } from '@/components/text/AppText';
 import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
-import { useTheme } from '@/context/theme/ThemeProvider';
 import { useWalkStatus } from '@/hooks/downloads/useWalkStatus';
 import { useFormatters } from '@/hooks/format/useFormatters';
 import type { WalkListing } from '@/utils/catalogue/walkListings';
@@ -17,19 +16,12 @@ import type { CatalogueEntry } from '@/utils/walkPackage/catalogueSchema';
 /** The walk's two actions once it is downloaded, and until then what happens next. */
 export function WalkActionBar({ listing }: { listing: WalkListing }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   const { details, entry, installedWalk } = listing;
   const { walkId } = details;
 
   return (
-    <View
-      style={[
-        styles.bar,
-        { paddingBottom, backgroundColor: colors.background, borderColor: colors.separator },
-      ]}
-    >
+    <BottomBar>
       {!installedWalk && entry ? (
         <DownloadHint entry={entry} />
       ) : (
@@ -49,7 +41,7 @@ export function WalkActionBar({ listing }: { listing: WalkListing }): ReactEleme
           />
         </>
       )}
-    </View>
+    </BottomBar>
   );
 }
 
@@ -74,13 +66,6 @@ function DownloadHint({ entry }: { entry: CatalogueEntry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderTopWidth: 1,
-  },
   button: { flex: 1, paddingHorizontal: SPACING.sm },
   hint: {
     flex: 1,

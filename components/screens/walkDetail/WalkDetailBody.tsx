@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/feedback/Banner';
 import { IllustrationGallery } from '@/components/geology/IllustrationGallery';
 import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/text/AppText';
@@ -15,6 +14,7 @@ import { RockSection } from './RockSection';
 import { RouteSection } from './RouteSection';
 import { StageSection } from './StageSection';
 import { WalkHeadline } from './WalkHeadline';
+import { WalkNotice } from './WalkNotice';
 
 export function WalkDetailBody({ listing }: { listing: WalkListing }): ReactElement {
   const { t } = useTranslation();
@@ -31,9 +31,9 @@ export function WalkDetailBody({ listing }: { listing: WalkListing }): ReactElem
         isUnreadable={isInstalled && content.status === 'missing'}
       />
       {details.summary ? <AppText>{details.summary}</AppText> : null}
+      {details.notice ? <WalkNotice text={details.notice} /> : null}
       <RockSection profile={details.rockProfile} />
       <FeatureBadges details={details} />
-      {details.notice ? <Banner icon="information-outline" title={details.notice} /> : null}
       <RouteSection details={details} isInstalled={isInstalled} />
       {details.stages.length > 0 && <StageSection details={details} isInstalled={isInstalled} />}
       {walk && walk.manifest.illustrationIds.length > 0 && (

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   seam: { justifyContent: 'flex-end', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   card: {
     flexGrow: 1,
-    gap: SPACING.lg,
+    gap: 18,
     padding: SPACING.lg,
     paddingTop: 20,
     paddingBottom: SPACING.xl,

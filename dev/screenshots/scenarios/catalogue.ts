@@ -1,5 +1,10 @@
 import { DAY_WALK_TITLE, LONG_TRAIL_TITLE, type Scenario } from '@/dev/screenshots/scenario';
+import { FORMAT_VERSION, type CatalogueEntry } from '@/utils/walkPackage/catalogueSchema';
 import { CATALOGUE_FILE } from '@/utils/walkPackage/packageLayout';
+
+function isCatalogueRequest({ pathname }: URL): boolean {
+  return pathname.endsWith(CATALOGUE_FILE);
+}
 
 export const SCENARIOS: Record<string, Scenario> = {
   async list(driver, captureState) {
@@ -19,6 +24,11 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.setDevice({ connectionType: 'none' });
     await driver.getText('Offline – showing saved list').waitFor();
     await captureState('offline', { isMainScreen: true });
+
+    await driver.page.route(isCatalogueRequest, () => undefined);
+    await driver.setDevice({ connectionType: 'wifi' });
+    await driver.press('Retry');
+    await captureState('refreshing');
   },
 
   async badges(driver, captureState) {
@@ -36,11 +46,23 @@ export const SCENARIOS: Record<string, Scenario> = {
     await captureState('failed-and-update-available');
   },
 
+  async unsupportedWalk(driver, captureState) {
+    await driver.page.route(isCatalogueRequest, async (route) => {
+      const entries: CatalogueEntry[] = await (await route.fetch()).json();
+      const [firstEntry, secondEntry] = entries;
+      await route.fulfill({
+        json: [firstEntry, { ...secondEntry, formatVersion: FORMAT_VERSION + 1 }],
+      });
+    });
+    await driver.setDeviceAndResume({});
+    await driver.getText('Update the app to get this walk').waitFor();
+    await captureState('unsupported-walk');
+  },
+
   async firstLaunch(driver, captureState) {
     const { page } = driver;
     await driver.getText(DAY_WALK_TITLE).waitFor();
     await page.evaluate(() => localStorage.clear());
-    const isCatalogueRequest = ({ pathname }: URL): boolean => pathname.endsWith(CATALOGUE_FILE);
     // A request that is never answered stays loading until its timeout.
     await page.route(isCatalogueRequest, () => undefined);
     await driver.relaunch();
