@@ -56,10 +56,12 @@ const config: ExpoConfig = {
   primaryColor: ICON_BACKGROUND_COLOR,
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     allowBackup: false,
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {
