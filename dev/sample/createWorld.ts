@@ -2,7 +2,7 @@ import { parseLocations } from './content/gazetteer';
 import { HISTORY, type HistoryDefinition } from './content/history';
 import { RAILWAYS } from './content/transport';
 import { WALKS } from './content/walks/allWalks';
-import { createLineIndex, type LineIndex } from './geometry/lineIndex';
+import { createLineIndex, findNearestLine, type LineIndex } from './geometry/lineIndex';
 import type { Point } from './geometry/plane';
 import { interpolateSpline } from './geometry/polyline';
 import { createLandscape, type Landscape } from './landscape/createLandscape';
@@ -29,6 +29,8 @@ export interface World extends Landscape, Network {
 }
 
 const ENGINEERED_VERTEX_SPACING_M = 80;
+/** Between a building and a railway or watercourse. */
+const CLEARANCE_M = 24;
 
 export function createWorld(): World {
   const landscape = createLandscape();
@@ -36,13 +38,22 @@ export function createWorld(): World {
   const traceLine = (text: string): Point[] =>
     interpolateSpline(parseLocations(text), ENGINEERED_VERTEX_SPACING_M);
   const railways = RAILWAYS.map((course) => ({ points: traceLine(course) }));
+  const railwayIndex = createLineIndex(railways);
+  const watercourseIndex = createLineIndex<Watercourse>([
+    ...landscape.rivers,
+    ...landscape.streams,
+  ]);
+  const isClear = (point: Point): boolean =>
+    !findNearestLine(railwayIndex, point, CLEARANCE_M) &&
+    !findNearestLine(watercourseIndex, point, CLEARANCE_M);
   return {
     ...landscape,
     ...network,
+    buildings: network.buildings.filter(([corner]) => isClear(corner)),
     history: HISTORY.map((feature) => ({ ...feature, points: traceLine(feature.location) })),
     railways,
-    railwayIndex: createLineIndex(railways),
-    watercourseIndex: createLineIndex<Watercourse>([...landscape.rivers, ...landscape.streams]),
+    railwayIndex,
+    watercourseIndex,
     hedgeIndex: createLineIndex(network.hedges),
   };
 }

@@ -20,6 +20,10 @@ export const RIDGES: Ridge[] = [
     widthM: 580,
   },
   { crest: '52.0368,-2.3512=270; Midsummer Hill; 52.0335,-2.3512=235', widthM: 460 },
+  {
+    crest: '52.043,-2.3505=215; 52.0403,-2.3495=180; 52.032,-2.351=175; 52.028,-2.352=165',
+    widthM: 650,
+  },
   { crest: 'Ragged Stone Hill; 52.0247,-2.3505=235', widthM: 420 },
   { crest: 'Chase End Hill; 52.0145,-2.352=150', widthM: 400 },
   { crest: '52.046,-2.359=205; Eastnor Obelisk=238; 52.036,-2.367=190', widthM: 620 },

@@ -50,8 +50,8 @@ export const BARRIER_TEXTS: Record<BarrierKind, BarrierText> = {
     title: 'Stile',
     variants: [
       ['Climb the stile', 'The step can be slippery after rain.'],
-      ['Cross the stile into the next field', 'Dogs may need a lift over.'],
-      ['Take the stile over the boundary', 'A waymark on the post points the way.'],
+      ['Cross the stile', 'Dogs may need a lift over.'],
+      ['Take the stile over the fence', 'A waymark on the post points the way.'],
     ],
   },
   gate: {

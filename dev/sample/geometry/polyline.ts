@@ -14,6 +14,10 @@ export interface MeasuredLine {
   lengthM: number;
 }
 
+export function assignValue(points: Point[], value: number): ValuedPoint[] {
+  return points.map(({ x, y }) => ({ x, y, value }));
+}
+
 export function measureLine(points: Point[]): MeasuredLine {
   const distancesM = [0];
   for (let index = 1; index < points.length; index++) {

@@ -29,12 +29,12 @@ interface FlowTree {
 
 const OUTLET = -1;
 const UNVISITED = -2;
-const MIN_CATCHMENT_M2 = 240_000;
+const MIN_CATCHMENT_M2 = 170_000;
 const MIN_STREAM_CELL_COUNT = 6;
 const VALLEY_RADIUS_M = 300;
 const MAX_INCISION_M = 16;
 
-const meander = createWarp('streams', 170, 15);
+const meander = createWarp('streams', 300, 38);
 
 /**
  * Routes rainfall over `heights` to `outletCells` and the raster's edges, then lowers `heights`

@@ -3,7 +3,7 @@ import { COMMONS, type NamedArea, WOODS } from '../content/vegetation';
 import { measureBufferDistances } from '../geometry/distanceField';
 import { createNoise } from '../geometry/noise';
 import { movePoint, type Point } from '../geometry/plane';
-import type { ValuedPoint } from '../geometry/polyline';
+import { assignValue, type ValuedPoint } from '../geometry/polyline';
 import { mapRaster, measureGradient, type Raster, sampleRaster } from '../geometry/raster';
 import { createRandom } from '../random';
 import { MIN_RIVER_WIDTH_M } from './rivers';
@@ -35,7 +35,7 @@ export function createLandCover({ heights, rivers, streams, lakes }: Terrain): L
 
   const riverAxes = rivers
     .filter(({ widthM }) => widthM >= MIN_RIVER_WIDTH_M)
-    .map(({ points, widthM }) => assignRadius(points, widthM / 2));
+    .map(({ points, widthM }) => assignValue(points, widthM / 2));
   const water = measureDepths([...riverAxes, ...lakes.map((lake) => [lake])], 0);
   const common = measureAreaDepths(COMMONS, 120);
   const builtUp = measureDepths(SETTLEMENTS.flatMap(createSettlementAxes), 150);
@@ -44,7 +44,7 @@ export function createLandCover({ heights, rivers, streams, lakes }: Terrain): L
   });
 
   const namedWoods = measureAreaDepths(WOODS, 190);
-  const streamAxes = [...streams, ...rivers].map(({ points }) => assignRadius(points, 0));
+  const streamAxes = [...streams, ...rivers].map(({ points }) => assignValue(points, 0));
   const streamDistances = measureBufferDistances(heights, streamAxes, 100);
   const woodNoise = createNoise('woods', 1250, 2);
   const wood = mapRaster(heights, (point, cell) => {
@@ -76,8 +76,4 @@ function createSettlementAxes({ x, y, name, radiusM }: Settlement): ValuedPoint[
     const tip = movePoint(centre, bearingDeg, radiusM * random.getNumber(0.5, 1.15));
     return [centre, { ...tip, value: radiusM * random.getNumber(0.25, 0.5) }];
   });
-}
-
-function assignRadius(points: Point[], radiusM: number): ValuedPoint[] {
-  return points.map(({ x, y }) => ({ x, y, value: radiusM }));
 }

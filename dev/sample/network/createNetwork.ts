@@ -1,8 +1,9 @@
-import { parseLocations, type Place } from '../content/gazetteer';
+import { parseLocation, parseLocations, type Place } from '../content/gazetteer';
 import type { WalkDefinition } from '../content/walks/types';
 import { measureBufferDistances } from '../geometry/distanceField';
 import { createLineIndex, type LineIndex } from '../geometry/lineIndex';
 import { type Point, REGION_SIZE } from '../geometry/plane';
+import { assignValue } from '../geometry/polyline';
 import { createRaster, sampleRaster } from '../geometry/raster';
 import type { Landscape } from '../landscape/createLandscape';
 import { createBuildings, type TracedWay } from './buildings';
@@ -10,7 +11,7 @@ import { createGround, WALK_PROFILE } from './costProfiles';
 import { createFields, type Fields } from './fields';
 import { createLattice } from './lattice';
 import { createPathFinder } from './pathFinder';
-import { addLanes, addMainRoads, addStreets, createFarms } from './roads';
+import { addAccessLanes, addLanes, addMainRoads, addStreets, createFarms } from './roads';
 import { type Route, traceRoute } from './route';
 import { addFootpaths, addForks } from './sidePaths';
 import { addWay, createWayGraph, traceNodes } from './wayGraph';
@@ -29,6 +30,7 @@ export interface Network extends Fields {
 }
 
 const MAPPED_RADIUS_M = 3400;
+const DETAIL_RADIUS_M = 800;
 
 export function createNetwork(landscape: Landscape, walks: WalkDefinition[]): Network {
   const lattice = createLattice(REGION_SIZE);
@@ -37,16 +39,17 @@ export function createNetwork(landscape: Landscape, walks: WalkDefinition[]): Ne
   const stopsByWalk = walks.map(({ start, stages }) =>
     parseLocations([start.name, ...stages.flatMap(({ via, end }) => [via, end.name])].join(';')),
   );
-  const walkDistances = measureBufferDistances(
-    createRaster(REGION_SIZE, 200),
-    stopsByWalk.map((stops) => stops.map((stop) => ({ ...stop, value: MAPPED_RADIUS_M }))),
-    400,
-  );
-  const isMapped = (point: Point): boolean => sampleRaster(walkDistances, point) < 0;
+  const isMapped = createProximityTest(stopsByWalk, MAPPED_RADIUS_M);
 
   addMainRoads(graph, findPath);
   const farms = createFarms(lattice.points.filter(isMapped), landscape);
   addLanes(graph, findPath, farms, landscape);
+  const termini = walks.flatMap(({ start, stages }) => [start, ...stages.map(({ end }) => end)]);
+  addAccessLanes(
+    graph,
+    findPath,
+    termini.map(({ name }) => parseLocation(name)),
+  );
   addStreets(graph, landscape);
 
   const nodesByWalk = stopsByWalk.map((stops) => {
@@ -56,12 +59,15 @@ export function createNetwork(landscape: Landscape, walks: WalkDefinition[]): Ne
   });
   const context = { graph, findPath, landscape };
   nodesByWalk.forEach((nodes, index) =>
-    addForks(context, nodes, walks[index].stages.length > 1 ? 8 : 4),
+    addForks(context, nodes, walks[index].stages.length > 1 ? 6 : 3),
   );
-  addFootpaths(
-    context,
-    [...graph.links.keys()].filter((node) => isMapped(graph.points[node])),
-  );
+  // The second pass also starts from the paths of the first, where the walker sees most of the map.
+  for (const isIncluded of [isMapped, createProximityTest(stopsByWalk, DETAIL_RADIUS_M)]) {
+    addFootpaths(
+      context,
+      [...graph.links.keys()].filter((node) => isIncluded(graph.points[node])),
+    );
+  }
 
   const ways = graph.ways
     .map(({ nodes, ...tags }) => ({ ...tags, points: traceNodes(graph, nodes) }))
@@ -76,4 +82,11 @@ export function createNetwork(landscape: Landscape, walks: WalkDefinition[]): Ne
     routes: nodesByWalk.map((nodes) => traceRoute(graph, nodes)),
     isMapped,
   };
+}
+
+/** Tests whether a point is within about `radiusM` of any of `lines`. */
+function createProximityTest(lines: Point[][], radiusM: number): (point: Point) => boolean {
+  const axes = lines.map((line) => assignValue(line, radiusM));
+  const distances = measureBufferDistances(createRaster(REGION_SIZE, 200), axes, 400);
+  return (point) => sampleRaster(distances, point) < 0;
 }

@@ -1,7 +1,7 @@
 import { parseLocations, type Place, SETTLEMENTS } from '../content/gazetteer';
 import { FARM_NAME_PARTS } from '../content/places';
 import { ROADS } from '../content/transport';
-import { interpolatePoint, measureDistance, type Point } from '../geometry/plane';
+import { findNearest, interpolatePoint, measureDistance, type Point } from '../geometry/plane';
 import { splitIntoRuns } from '../geometry/polyline';
 import { getCellAt, measureGradient, sampleRaster } from '../geometry/raster';
 import type { Landscape } from '../landscape/createLandscape';
@@ -14,7 +14,7 @@ import { addWay, type WayGraph } from './wayGraph';
 const FARM_SPACING_M = 820;
 const MAX_LANE_LENGTH_M = 2600;
 const LANE_PROBABILITY = 0.8;
-const MIN_STREET_RADIUS_M = 230;
+const MIN_STREET_RADIUS_M = 170;
 
 export function addMainRoads(graph: WayGraph, findPath: PathFinder): void {
   for (const { name, wayClass, via } of ROADS) {
@@ -64,6 +64,16 @@ export function addLanes(
     const isLane = 'kind' in from || random.getBoolean(LANE_PROBABILITY);
     addWay(graph, findPath([from, to], ROAD_PROFILE), {
       wayClass: isLane ? 'unclassified' : 'track',
+    });
+  }
+}
+
+/** Joins each of `sites` to the nearest road, so that its car park can be reached. */
+export function addAccessLanes(graph: WayGraph, findPath: PathFinder, sites: Point[]): void {
+  const roadPoints = [...graph.links.keys()].map((node) => graph.lattice.points[node]);
+  for (const site of sites) {
+    addWay(graph, findPath([site, findNearest(roadPoints, site)], ROAD_PROFILE), {
+      wayClass: 'unclassified',
     });
   }
 }

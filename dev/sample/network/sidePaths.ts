@@ -14,7 +14,7 @@ export interface SidePathContext {
   landscape: Landscape;
 }
 
-const MIN_LENGTH_M = 260;
+const MIN_LENGTH_M = 230;
 const MAX_LENGTH_M = 1700;
 const PROBE_STEP_M = 70;
 
@@ -38,7 +38,7 @@ export function addForks(
 
 /** Adds paths between the ways at `startNodes`, most densely in woods and on commons. */
 export function addFootpaths(context: SidePathContext, startNodes: number[]): void {
-  const random = createRandom('footpaths');
+  const random = createRandom(`footpaths ${startNodes.length}`);
   for (const node of startNodes) {
     const cover = getCoverAt(context.landscape.landCover, context.graph.points[node]);
     const probability = { water: 0, builtUp: 0, farmland: 0.07, wood: 0.25, common: 0.45 }[cover];
@@ -90,5 +90,5 @@ function isBesideWay({ lattice, links }: WayGraph, path: number[]): boolean {
     .filter((node) =>
       getNeighbours(lattice, node).some((neighbour) => links.has(neighbour)),
     ).length;
-  return adjacentCount > (path.length - 4) / 2;
+  return adjacentCount > (path.length - 4) * 0.6;
 }

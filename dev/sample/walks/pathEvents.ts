@@ -3,6 +3,7 @@ import { calculateTurnDeg } from '@/utils/geodesy/bearing';
 import { BARRIER_TEXTS, type BarrierKind } from '../content/waypointTexts';
 import { findCrossings } from '../geometry/lineIndex';
 import { getPointAlong } from '../geometry/polyline';
+import { getCoverAt } from '../landscape/landCover';
 import type { Branch } from '../network/route';
 import { isRoad } from '../network/wayGraph';
 import type { RouteEvent, WalkContext } from './types';
@@ -29,12 +30,33 @@ export function createFootbridgeEvents(context: WalkContext): RouteEvent[] {
 /** A stile or gate wherever the route leaves the road and crosses a hedge. */
 export function createHedgeEvents(context: WalkContext): RouteEvent[] {
   const { world, route, random } = context;
-  const kinds: BarrierKind[] = ['stile', 'stile', 'gate', 'gate', 'kissingGate'];
+  const kinds: BarrierKind[] = ['stile', 'gate'];
   return findCrossings(world.hedgeIndex, route)
     .filter(({ distanceAlongM }) => !isOnRoad(world, getPointAlong(route, distanceAlongM)))
     .map(({ distanceAlongM }) =>
       createBarrierEvent(context, random.pickItem(kinds), distanceAlongM),
     );
+}
+
+/** A stile or gate wherever the route leaves the fields for a wood or a common, or returns to them. */
+export function createEnclosureEvents(context: WalkContext): RouteEvent[] {
+  const { world, route, random } = context;
+  const kinds: BarrierKind[] = ['stile', 'stile', 'kissingGate'];
+  const covers = route.points.map((point) => getCoverAt(world.landCover, point));
+  return route.points.flatMap((point, index) => {
+    const pair = [covers[index - 1], covers[index]];
+    const isBoundary =
+      pair.includes('farmland') && (pair.includes('wood') || pair.includes('common'));
+    return isBoundary && !isOnRoad(world, point)
+      ? [
+          createBarrierEvent(
+            context,
+            pair.includes('wood') ? random.pickItem(kinds) : 'kissingGate',
+            route.distancesM[index],
+          ),
+        ]
+      : [];
+  });
 }
 
 function createBarrierEvent(

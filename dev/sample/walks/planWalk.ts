@@ -6,7 +6,12 @@ import { findDistanceAlong, getPointAlong } from '../geometry/polyline';
 import type { Route } from '../network/route';
 import type { ViewScene } from '../pictures/types';
 import { createRandom, hashText } from '../random';
-import { createFootbridgeEvents, createForkEvents, createHedgeEvents } from './pathEvents';
+import {
+  createEnclosureEvents,
+  createFootbridgeEvents,
+  createForkEvents,
+  createHedgeEvents,
+} from './pathEvents';
 import { planPhotos } from './photos';
 import { createLandmarkEvents, createTerminusEvents } from './placeEvents';
 import { selectPhotoEvents, selectWaypointEvents } from './selectEvents';
@@ -19,7 +24,7 @@ export function planWalk(world: World, walk: WalkDefinition, route: Route): Walk
   const stages = planStages(context);
   const selfieSpots = planSelfieSpots(context);
   const footbridgeEvents = createFootbridgeEvents(context);
-  const hedgeEvents = createHedgeEvents(context);
+  const boundaryEvents = [...createHedgeEvents(context), ...createEnclosureEvents(context)];
   const events = selectPhotoEvents(
     context,
     [
@@ -30,7 +35,7 @@ export function planWalk(world: World, walk: WalkDefinition, route: Route): Walk
     [
       [footbridgeEvents, 0.16],
       [createForkEvents(context), 0.34],
-      [hedgeEvents, 0.2],
+      [boundaryEvents, 0.2],
     ],
   );
   const photos = planPhotos(
@@ -38,7 +43,7 @@ export function planWalk(world: World, walk: WalkDefinition, route: Route): Walk
     events,
     stages.map(({ endM }) => endM),
   );
-  const waypoints = selectWaypointEvents(events, [...footbridgeEvents, ...hedgeEvents]).flatMap(
+  const waypoints = selectWaypointEvents(events, [...footbridgeEvents, ...boundaryEvents]).flatMap(
     (event) =>
       event.waypoint ? [{ ...event.waypoint, photoFile: photos[events.indexOf(event)]?.file }] : [],
   );

@@ -62,7 +62,7 @@ export const TRILOBITE_WAY: WalkDefinition = {
       end: { name: 'Bromsberrow', facilities: ['parking'] },
     },
     {
-      via: '51.992,-2.36; Redmarley; 51.972,-2.384; Pauntley; 51.951,-2.398; Oxenhall',
+      via: '51.992,-2.36; Redmarley; 51.971,-2.379; Pauntley; 51.951,-2.398; Oxenhall',
       end: { name: 'Newent', facilities: ['parking', 'toilet', 'cafe'] },
     },
     {
