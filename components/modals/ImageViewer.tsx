@@ -1,11 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/buttons/IconButton';
+import { ClosableHeader } from '@/components/layout/ClosableHeader';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
@@ -22,7 +21,6 @@ interface ImageViewerProps {
 
 /** A full-screen, zoomable image that opens when mounted. It is dark in both schemes. */
 export function ImageViewer({ uri, title, caption, onClose }: ImageViewerProps): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -37,12 +35,7 @@ export function ImageViewer({ uri, title, caption, onClose }: ImageViewerProps):
         <ThemeProvider preference="dark">
           <StatusBar style="light" />
           <Screen>
-            <View style={styles.header}>
-              <AppText variant="heading" role="heading" isCompact style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
+            <ClosableHeader title={title} onClose={onClose} />
             <ZoomableImage uri={uri} label={title} />
             <ScrollView
               style={[styles.caption, { marginBottom: insets.bottom }]}
@@ -58,14 +51,6 @@ export function ImageViewer({ uri, title, caption, onClose }: ImageViewerProps):
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  title: { flex: 1 },
   caption: { flexGrow: 0, maxHeight: '28%' },
   captionContent: { padding: SPACING.lg },
 });

@@ -212,6 +212,25 @@ describe('a virtual walk', () => {
     expect(transform).toContainEqual({ scale: 1.6 });
   });
 
+  test('swipes on across the edge of the pager’s window', async () => {
+    await openVirtualWalk({ walks: [createWalkWithPhotos(201)] });
+    await scrubToFraction(98 / 200);
+    await swipeToNextPhoto();
+    await swipeToNextPhoto();
+    expect(getPhotoNumber()).toBe(101);
+    expect(getMountedPhotoFiles()).toEqual(['photos/99.jpg', 'photos/100.jpg', 'photos/101.jpg']);
+  });
+
+  test('describes the rock at the photo, with an illustration that enlarges', async () => {
+    await openVirtualWalk();
+    await press(/^The rock here: Malverns Complex/);
+    for (const text of ['Diorite', /Environment of the/, /Fauna of the/, /Flora of the/]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+    await press('Enlarge: Title of malverns-scene');
+    expect(screen.getByText('Caption of malverns-scene')).toBeOnTheScreen();
+  });
+
   test.each([100, 2000])('with %d photos mounts 3, from a list of 100', async (photoCount) => {
     await openVirtualWalk({ walks: [createWalkWithPhotos(photoCount)] });
     await scrubToFraction(0.75);

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { ClosableHeader } from '@/components/layout/ClosableHeader';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/text/AppText';
-import { SPACING } from '@/constants/layout';
 import { useLocationWatch } from '@/hooks/position/useLocationWatch';
 import { useTimescaleMarker } from '@/hooks/timescale/useTimescaleMarker';
 import { useTimescaleSelection } from '@/hooks/timescale/useTimescaleSelection';
@@ -32,17 +32,16 @@ export function TimescaleScreen({ periodId }: { periodId?: string }): ReactEleme
 
   return (
     <Screen>
-      <View style={styles.header}>
-        <View style={styles.headerText}>
-          <AppText variant="title" role="heading" isCompact>
-            {t('timescale.title')}
-          </AppText>
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {marker
-              ? t(`timescale.subtitle.${marker.source}`, { period: marker.period.name })
-              : t('timescale.subtitle.none')}
-          </AppText>
-        </View>
+      <ClosableHeader
+        title={t('timescale.title')}
+        titleVariant="title"
+        subtitle={
+          marker
+            ? t(`timescale.subtitle.${marker.source}`, { period: marker.period.name })
+            : t('timescale.subtitle.none')
+        }
+        onClose={navigation.goBack}
+      >
         {marker && (
           <IconButton
             icon="crosshairs-gps"
@@ -50,8 +49,7 @@ export function TimescaleScreen({ periodId }: { periodId?: string }): ReactEleme
             onPress={followMarker}
           />
         )}
-        <IconButton icon="close" label={t('common.close')} onPress={navigation.goBack} />
-      </View>
+      </ClosableHeader>
       <View
         testID="timescale-body"
         onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
@@ -84,13 +82,5 @@ export function TimescaleScreen({ periodId }: { periodId?: string }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  headerText: { flex: 1 },
   body: { flex: 1 },
 });

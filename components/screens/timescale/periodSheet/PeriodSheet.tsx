@@ -4,13 +4,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
+import { ClosableHeader } from '@/components/layout/ClosableHeader';
 import { SheetHandle } from '@/components/modals/SheetHandle';
-import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { TimeInterval } from '@/constants/timescale/intervals';
 import { useTheme } from '@/context/theme/ThemeProvider';
@@ -61,15 +61,14 @@ export function PeriodSheet({
         { backgroundColor: colors.floating, boxShadow: floatingShadow },
       ]}
     >
-      <View style={styles.header}>
-        <View style={styles.headerText}>
-          <AppText variant="title" role="heading" isCompact numberOfLines={1} adjustsFontSizeToFit>
-            {interval.name}
-          </AppText>
-          <AppText variant="caption" color="secondaryText" isCompact>
-            {formatSpan(interval)}
-          </AppText>
-        </View>
+      <ClosableHeader
+        title={interval.name}
+        titleVariant="title"
+        subtitle={formatSpan(interval)}
+        closeLabel={t('timescale.sheet.close', { name: interval.name })}
+        onClose={onClose}
+        style={styles.header}
+      >
         <IconButton
           icon={isExpanded ? 'chevron-down' : 'chevron-up'}
           label={t(isExpanded ? 'timescale.sheet.collapse' : 'timescale.sheet.expand')}
@@ -77,12 +76,7 @@ export function PeriodSheet({
             sheetRef.current?.snapToIndex(isExpanded ? COLLAPSED_INDEX : EXPANDED_INDEX)
           }
         />
-        <IconButton
-          icon="close"
-          label={t('timescale.sheet.close', { name: interval.name })}
-          onPress={onClose}
-        />
-      </View>
+      </ClosableHeader>
       <BottomSheetScrollView
         key={interval.id}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
@@ -108,13 +102,6 @@ function ChartCover({ animatedIndex, style }: BottomSheetBackdropProps): ReactEl
 
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg, borderRadius: 0 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
+  header: { paddingTop: 0 },
   cover: { top: -1, pointerEvents: 'none' },
-  headerText: { flex: 1 },
 });
