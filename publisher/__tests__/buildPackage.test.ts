@@ -4,8 +4,11 @@ import { join } from 'node:path';
 
 import sharp from 'sharp';
 
+import { createMemoryFileStore } from '@/test/fakes/memoryFileStore';
 import { catalogueEntrySchema } from '@/utils/walkPackage/catalogueSchema';
 import { MAX_CATALOGUE_BYTES } from '@/utils/walkPackage/packageLimits';
+import { unpackArchive } from '@/utils/walkPackage/unpackArchive';
+import { validatePackage } from '@/utils/walkPackage/validatePackage';
 
 import { assertPackageLimits } from '../archive/zipPackage';
 import { createCatalogue } from '../output/createCatalogue';
@@ -67,6 +70,24 @@ describe('a walk with every kind of content', () => {
         0,
       ),
     });
+  });
+
+  test('passes the unpacking and validation of the app', async () => {
+    const fileStore = createMemoryFileStore();
+    fileStore.files.set('walk.zip', readFileSync(join(build.outputDirectory, entry.packageUrl)));
+    const checkpoint = async () => {};
+
+    const { entryNames } = await unpackArchive(fileStore, {
+      archivePath: 'walk.zip',
+      outputDirectory: 'walk',
+      maxUnpackedBytes: entry.unpackedBytes,
+      checkpoint,
+      onProgress: () => {},
+    });
+
+    await expect(
+      validatePackage(fileStore, { directory: 'walk', entryNames, expected: entry, checkpoint }),
+    ).resolves.toEqual(walkPackage.manifest);
   });
 
   test('stores its entries uncompressed', () => {

@@ -1,5 +1,7 @@
 /** Matches a document's text up to the first item of its `features` array. */
 const FEATURES_START_PATTERN = /"features"\s*:\s*\[\s*$/;
+/** Bounds that search, which would otherwise be quadratic on a large file of other JSON. */
+const LOOKBEHIND_LENGTH = 200;
 /** Whitespace, and the character that starts each record of a GeoJSON text sequence (RFC 8142). */
 const SEPARATORS_PATTERN = /^[\s\x1e]*$/;
 
@@ -74,7 +76,10 @@ export class FeatureSplitter {
       return;
     }
     const precedingText = this.text.slice(0, braceIndex);
-    if (this.documentStart === null && FEATURES_START_PATTERN.test(precedingText)) {
+    if (
+      this.documentStart === null &&
+      FEATURES_START_PATTERN.test(precedingText.slice(-LOOKBEHIND_LENGTH))
+    ) {
       this.documentStart = this.cutText(braceIndex);
       this.isInsideFeature = true;
       this.handlers.onCollectionStart(`${this.documentStart}]}`);

@@ -1,4 +1,4 @@
-import exifr from 'exifr';
+import { parse } from 'exifr';
 
 import type { LatLon } from '@/utils/geodesy/types';
 
@@ -11,12 +11,15 @@ export interface CameraPose {
 }
 
 const EXIF_HEADER = Buffer.from('Exif\0\0');
+/** Reading only these tags keeps a malformed tag elsewhere from hiding them. */
+const PARSE_OPTIONS = {
+  pick: ['GPSLatitude', 'GPSLatitudeRef', 'GPSLongitude', 'GPSLongitudeRef', 'GPSImgDirection'],
+};
 
 /** Invalid tags give null. Magnetic north is within 3° of true north in Britain. */
 export async function readCameraPose({ metadata: { exif } }: ImageFile): Promise<CameraPose> {
   const tiffBytes = exif?.indexOf(EXIF_HEADER) === 0 ? exif.subarray(EXIF_HEADER.length) : exif;
-  // A copy, because exifr requires an array that starts at the beginning of its buffer.
-  const tags = tiffBytes && (await exifr.parse(new Uint8Array(tiffBytes)).catch(() => undefined));
+  const tags = tiffBytes && (await parse(tiffBytes, PARSE_OPTIONS).catch(() => undefined));
   const { latitude: lat, longitude: lon, GPSImgDirection: bearingDeg } = tags ?? {};
   const hasPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
   return {

@@ -4,15 +4,13 @@ import { TERRAIN_TILE_SIZE_PX, TERRAIN_TILE_TEMPLATE } from '@/utils/walkPackage
 
 import { mapConcurrently } from '../mapConcurrently';
 import { createTileRaster, sampleRaster, type TerrainModel } from '../terrain/terrainModel';
-import { formatTilePath, type TileCoverage, type TileId } from './tileCoverage';
+import { formatTilePath, MAX_TERRAIN_ZOOM, type TileCoverage, type TileId } from './tileCoverage';
 
 const TERRARIUM_OFFSET_M = 32_768;
 const TERRARIUM_UNITS_PER_METRE = 256;
-/**
- * Heights are rounded to 1/8 m at zoom 12, and twice as coarsely at each lower zoom. That is a
- * slope of 0.5% from one pixel to the next: too slight to show as terraces, and it compresses well.
- */
-const HEIGHT_STEP_AT_ZOOM_0_M = 512;
+/** Rounded heights compress well, and these steps are too slight to show as terraces. */
+const OVERZOOMED_HEIGHT_STEP_M = 1 / 8;
+const OVERVIEW_HEIGHT_STEP_M = 1 / 4;
 
 const PROBE_SIZE_PX = 32;
 /** The relief takes about this much of a tile to fade out beyond the data. */
@@ -25,7 +23,7 @@ function isNearData(terrain: TerrainModel, tile: TileId): boolean {
 
 function encodeTile(terrain: TerrainModel, tile: TileId): Promise<Buffer> {
   const { heightsM } = sampleRaster(terrain, createTileRaster(tile, TERRAIN_TILE_SIZE_PX));
-  const stepM = HEIGHT_STEP_AT_ZOOM_0_M / 2 ** tile.z;
+  const stepM = tile.z === MAX_TERRAIN_ZOOM ? OVERZOOMED_HEIGHT_STEP_M : OVERVIEW_HEIGHT_STEP_M;
   const pixels = new Uint8Array(heightsM.length * 3);
   for (let index = 0; index < heightsM.length; index++) {
     const roundedM = Math.round(heightsM[index] / stepM) * stepM;

@@ -31,7 +31,7 @@ export interface MapExtent {
 
 export const MAX_VECTOR_ZOOM = 14;
 /** About 23 m a pixel, which holds all the detail of a 50 m grid. */
-const MAX_TERRAIN_ZOOM = 12;
+export const MAX_TERRAIN_ZOOM = 12;
 const LOWEST_MIN_ZOOM = 5;
 const HIGHEST_MIN_ZOOM = 10;
 /** At the lowest zoom the route spans at most this part of a tile, so that it fits a mini-map. */
