@@ -8,18 +8,20 @@ import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 import { WalkMap, type WalkMapProps } from './WalkMap';
 
-export interface FollowingMapProps extends Pick<
-  WalkMapProps,
-  'variant' | 'overlays' | 'onPress' | 'bottomInset'
-> {
+/** The top of the map that the title covers. */
+const TITLE_HEIGHT = 60;
+
+export interface FollowingMapProps extends Pick<WalkMapProps, 'variant' | 'overlays' | 'onPress'> {
   walk: WalkContent;
   view: MapView;
   followZoom: number;
+  bottomInset: number;
 }
 
 /** The map with the walker and their track. A fix renders this component, and not its screen. */
 export function FollowingMap({ view, followZoom, ...mapProps }: FollowingMapProps): ReactElement {
   const { isFollowing, fixedCamera } = view;
+  const { bottomInset } = mapProps;
   const trackChunks = useTrackChunks(mapProps.walk.manifest.details.walkId);
   const lat = usePosition(({ fix }) => (isFollowing ? fix?.lat : undefined));
   const lon = usePosition(({ fix }) => (isFollowing ? fix?.lon : undefined));
@@ -27,8 +29,12 @@ export function FollowingMap({ view, followZoom, ...mapProps }: FollowingMapProp
     (): MapCamera =>
       lat === undefined || lon === undefined
         ? fixedCamera
-        : { center: { lat, lon }, zoom: followZoom },
-    [lat, lon, followZoom, fixedCamera],
+        : {
+            center: { lat, lon },
+            zoom: followZoom,
+            padding: { top: TITLE_HEIGHT, right: 0, bottom: bottomInset, left: 0 },
+          },
+    [lat, lon, followZoom, bottomInset, fixedCamera],
   );
 
   return (

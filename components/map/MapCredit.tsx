@@ -11,8 +11,8 @@ import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import type { Manifest } from '@/utils/walkPackage/packageSchema';
 
-/** The height that controls leave free for the credit, which takes two lines in a narrow window. */
-export const MAP_CREDIT_CLEARANCE = { regular: 26, narrow: 38 };
+/** The height that controls leave free for the credit. */
+export const MAP_CREDIT_CLEARANCE = 28;
 
 interface MapCreditProps {
   manifest: Manifest;
@@ -33,7 +33,7 @@ export function MapCredit({ manifest, isPressable, bottom }: MapCreditProps): Re
   const summary = lines.slice(0, notice ? 2 : 1).join(' · ');
   const label = (
     <View style={[styles.label, { backgroundColor: MAP_COLORS[scheme].labelHalo }]}>
-      <AppText color="secondaryText" isCompact numberOfLines={2} style={styles.text}>
+      <AppText color="secondaryText" isCompact numberOfLines={1} style={styles.text}>
         {summary}
       </AppText>
       {isPressable && <Icon name="information-outline" size={12} color={colors.secondaryText} />}

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -9,15 +9,11 @@ import { useTheme } from '@/context/theme/ThemeProvider';
 export const MAP_PANEL_OVERLAP = RADIUS.lg;
 
 /** The card along the bottom of a map screen. */
-export function MapPanel({
-  children,
-  onLayout,
-}: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
+export function MapPanel({ children }: PropsWithChildren): ReactElement {
   const { colors, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <View
-      onLayout={onLayout}
       style={[
         styles.panel,
         {

@@ -10,7 +10,6 @@ import { TimescaleButton } from '@/components/buttons/TimescaleButton';
 import { MAP_COLORS } from '@/constants/colors/mapColors';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
-import { useIsNarrowWindow } from '@/hooks/map/useIsNarrowWindow';
 import type { MarkerLayers } from '@/hooks/map/useMarkerLayers';
 
 import { FollowingMap, type FollowingMapProps } from './FollowingMap';
@@ -22,7 +21,6 @@ import { OffRouteBanner } from './position/OffRouteBanner';
 
 interface TrailMapProps extends FollowingMapProps {
   markerLayers: MarkerLayers;
-  bottomInset: number;
   title: ReactNode;
   /** Shown below the title. */
   prompt?: ReactNode;
@@ -46,10 +44,11 @@ export function TrailMap({
   const { t } = useTranslation();
   const { statusBarScrim } = MAP_COLORS[useTheme().scheme];
   const insets = useSafeAreaInsets();
-  const creditClearance = MAP_CREDIT_CLEARANCE[useIsNarrowWindow() ? 'narrow' : 'regular'];
   const { selectedMarker } = markerLayers;
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   const canRecentre = view.canFollow && !view.isFollowing;
+
+  const overviewKey = view.isOverviewOfStage ? 'mapControls.showStage' : 'mapControls.showRoute';
 
   function closeMarkerCard(): void {
     markerLayers.clearSelection();
@@ -67,7 +66,10 @@ export function TrailMap({
         <View
           style={[
             styles.controls,
-            { paddingTop: insets.top + SPACING.sm, paddingBottom: bottomInset + creditClearance },
+            {
+              paddingTop: insets.top + SPACING.sm,
+              paddingBottom: bottomInset + MAP_CREDIT_CLEARANCE,
+            },
           ]}
         >
           <View style={styles.topRow}>
@@ -88,7 +90,7 @@ export function TrailMap({
             <View style={styles.rightColumn}>
               <IconButton
                 icon={canRecentre ? 'crosshairs-gps' : 'fit-to-screen-outline'}
-                label={t(canRecentre ? 'mapControls.recentre' : 'mapControls.showRoute')}
+                label={t(canRecentre ? 'mapControls.recentre' : overviewKey)}
                 variant="floating"
                 color={canRecentre ? 'walker' : 'text'}
                 onPress={canRecentre ? view.followWalker : view.showOverview}

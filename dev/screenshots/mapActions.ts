@@ -1,6 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 import type { RenderedMarker } from '@/dev/standIns/map/browserMap';
+import { calculateDestination } from '@/utils/geodesy/distance';
+import type { LatLon } from '@/utils/geodesy/types';
 import type { MarkerCategory } from '@/utils/mapStyle/mapFeatures';
 
 import type { PreviewDriver } from './PreviewDriver';
@@ -19,9 +21,27 @@ async function waitForCamera(driver: PreviewDriver): Promise<void> {
   await driver.waitUntilDrawn();
 }
 
-export async function pressMapAt(driver: PreviewDriver, x: number, y: number): Promise<void> {
+/** A position 140 m west of the route's westernmost point, which no other leg can be near. */
+export async function findPositionWestOfRoute(driver: PreviewDriver): Promise<LatLon> {
+  const outline = await driver.page.evaluate(
+    () => window.simulator.walker.getState().walk!.manifest.details.outline,
+  );
+  const [[lat, lon]] = outline.sort((first, second) => first[1] - second[1]);
+  return calculateDestination({ lat, lon }, 270, 140);
+}
+
+export async function dragMap(
+  driver: PreviewDriver,
+  deltaX: number,
+  deltaY: number,
+): Promise<void> {
   await waitForCamera(driver);
-  await getMap(driver).click({ position: { x, y } });
+  const { x, y, width, height } = (await getMap(driver).boundingBox())!;
+  const { mouse } = driver.page;
+  await mouse.move(x + width / 2, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 4 });
+  await mouse.up();
 }
 
 /** Presses a visible marker of the first of `categories` that has one. */

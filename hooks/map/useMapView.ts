@@ -3,7 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePosition } from '@/hooks/position/usePosition';
 import type { MapCamera } from '@/services/MapRenderer';
-import type { BoundingBox, LatLon } from '@/utils/geodesy/types';
+import type { LatLon } from '@/utils/geodesy/types';
+import { calculateRouteBounds } from '@/utils/mapStyle/framing';
+import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 /** Keeps the route, and the flags above its ends, clear of the controls over the map. */
 const OVERVIEW_PADDING = { top: 100, right: 40, bottom: 96, left: 40 };
@@ -22,6 +24,8 @@ export interface MapView {
   fixedCamera: MapCamera;
   isFollowing: boolean;
   canFollow: boolean;
+  /** Whether `showOverview` frames one stage, and not the whole route. */
+  isOverviewOfStage: boolean;
   followWalker(): void;
   showOverview(): void;
   /** Stops following. `camera` must be the current one, whose unchanged reference moves nothing. */
@@ -32,16 +36,23 @@ export interface MapView {
   endFocus(): void;
 }
 
-/** What a full-screen map shows. It does not render its caller for each fix. */
-export function useMapView(overviewBounds: BoundingBox, shouldStartFollowing: boolean): MapView {
+/**
+ * What a full-screen map shows: the opened stage, or else the walker while they are inside the
+ * walk's map, or else the route. It does not render its caller for each fix.
+ */
+export function useMapView(walk: WalkContent, openedStageIndex?: number): MapView {
   const insets = useSafeAreaInsets();
   const top = insets.top + OVERVIEW_PADDING.top;
+  const walkerStageIndex = usePosition(({ walkPosition }) =>
+    walkPosition?.isInsideMap ? walkPosition.progress?.stageIndex : undefined,
+  );
+  const stageIndex = openedStageIndex ?? walkerStageIndex;
   const createOverviewCamera = (): MapCamera => ({
-    bounds: overviewBounds,
+    bounds: calculateRouteBounds(walk, stageIndex),
     padding: { ...OVERVIEW_PADDING, top },
   });
   const [state, setState] = useState<ViewState>(() => ({
-    followMode: shouldStartFollowing ? 'insideMap' : 'never',
+    followMode: openedStageIndex === undefined ? 'insideMap' : 'never',
     fixedCamera: createOverviewCamera(),
   }));
   const canFollow = usePosition(({ fix }) => fix !== null);
@@ -54,6 +65,7 @@ export function useMapView(overviewBounds: BoundingBox, shouldStartFollowing: bo
     fixedCamera: state.fixedCamera,
     isFollowing,
     canFollow,
+    isOverviewOfStage: stageIndex !== undefined && walk.routeLines.length > 1,
     followWalker: () => setState({ followMode: 'always', fixedCamera: createOverviewCamera() }),
     showOverview: () => setState({ followMode: 'never', fixedCamera: createOverviewCamera() }),
     holdCamera: (camera) => setState({ followMode: 'never', fixedCamera: camera }),

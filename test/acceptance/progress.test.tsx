@@ -77,6 +77,16 @@ describe('stages', () => {
     expect(screen.getByText('Stage 1 · 500 m to go')).toBeVisible();
   });
 
+  it("frames the walker's stage on request", async () => {
+    const phone = await launchOnRouteMap({ walks: [createStagedTestWalk()] });
+    await emitRepeatedFix(phone, getTestPosition(300), 3);
+
+    await press('Show the whole stage');
+
+    const [, south, , north] = getMapProps().camera.bounds;
+    expect([south, north]).toEqual([getTestPosition(0).lat, getTestPosition(800).lat]);
+  });
+
   it('frames the stage that was chosen on Walk Detail, wherever the walker is', async () => {
     const phone = await launchWithWalk({ walks: [createStagedTestWalk()] });
     await press(/Ridge to common/);

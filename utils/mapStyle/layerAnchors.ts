@@ -10,8 +10,8 @@ export const LAYER_ANCHORS = {
   history: 'anchor-history',
   route: 'anchor-route',
   track: 'anchor-track',
-  markers: 'anchor-markers',
   routeEnds: 'anchor-route-ends',
+  markers: 'anchor-markers',
   walker: 'anchor-walker',
   pin: 'anchor-pin',
 } as const;

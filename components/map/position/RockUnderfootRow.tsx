@@ -29,14 +29,18 @@ function RowText({ title, detail }: { title: string; detail: string }): ReactEle
   );
 }
 
-/** The rock at the walker's position, which the caller has checked to be known. */
+/** The rock at the walker's position. An approximate position could be several rocks away. */
 export function RockUnderfootRow({ onPress }: { onPress(rockUnit: RockUnit): void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatAge } = useAgeFormatters();
   const isNarrow = useIsNarrowWindow();
+  const isLocated = usePosition(
+    ({ walkPosition, status }) => walkPosition !== null && status !== 'approximate',
+  );
   const rockUnit = usePosition(({ walkPosition }) => walkPosition?.rockUnit ?? null);
 
+  if (!isLocated) return null;
   if (!rockUnit) {
     return (
       <View accessible style={styles.row}>

@@ -9,7 +9,6 @@ import { MAP_PANEL_OVERLAP } from '@/components/map/MapPanel';
 import { MapTitle } from '@/components/map/MapTitle';
 import { TrailMap } from '@/components/map/TrailMap';
 import { WalkContentBoundary } from '@/components/walk/WalkContentBoundary';
-import { SPACING } from '@/constants/layout';
 import { GEOLOGY_ZOOM } from '@/constants/map';
 import { usePositionStore } from '@/context/position/PositionContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
@@ -58,15 +57,14 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
   const { stateStore } = usePositionStore();
   const { height: windowHeight } = useWindowDimensions();
   const hintKey = useIsNarrowWindow() ? 'geologyMap.shortHint' : 'geologyMap.hint';
-  const view = useMapView(walk.manifest.details.bbox, true);
+  const view = useMapView(walk);
   const markerLayers = useMarkerLayers(walk, INITIALLY_HIDDEN_CATEGORIES);
   const [selection, setSelection] = useState<RockSelection>(null);
-  const [panelHeight, setPanelHeight] = useState(0);
+  // An estimate until the sheet has opened for the first time.
+  const [sheetHeight, setSheetHeight] = useState(windowHeight * SHEET_HEIGHT_RATIO);
 
   const isUnmapped = selection === 'unmapped';
   const rockUnit = isUnmapped ? null : selection;
-  const sheetOverhang = Math.max(0, windowHeight * SHEET_HEIGHT_RATIO - panelHeight);
-  const coveredHeight = MAP_PANEL_OVERLAP + sheetOverhang + SPACING.xl;
 
   const rocksOverlay = useMemo(() => createRocksOverlay(walk.rockUnits, scheme), [walk, scheme]);
   const outlineOverlays = useMemo(
@@ -77,7 +75,12 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
   function selectRock(selectedUnit: RockUnit, position: LatLon): void {
     markerLayers.clearSelection();
     setSelection(selectedUnit);
-    view.focusPosition(position, coveredHeight);
+    view.focusPosition(position, sheetHeight);
+  }
+
+  function selectRockUnderfoot(underfootUnit: RockUnit): void {
+    const { fix } = stateStore.getState();
+    if (fix) selectRock(underfootUnit, fix);
   }
 
   function closeRockSheet(): void {
@@ -105,7 +108,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
         followZoom={GEOLOGY_ZOOM}
         overlays={[rocksOverlay, ...outlineOverlays]}
         markerLayers={markerLayers}
-        bottomInset={rockUnit ? coveredHeight : MAP_PANEL_OVERLAP}
+        bottomInset={rockUnit ? sheetHeight : MAP_PANEL_OVERLAP}
         onPress={handlePress}
         title={
           <MapTitle
@@ -119,15 +122,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
             onSelect={(unit) => selectRock(unit, findRockFocus(walk, unit))}
           />
         }
-        panel={
-          <GeologyPanel
-            walk={walk}
-            onSelectRock={(unit) =>
-              selectRock(unit, stateStore.getState().fix ?? findRockFocus(walk, unit))
-            }
-            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-          />
-        }
+        panel={!rockUnit && <GeologyPanel walk={walk} onSelectRock={selectRockUnderfoot} />}
       />
       {rockUnit && (
         <RockUnitSheet
@@ -135,6 +130,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
           rockUnit={rockUnit}
           hasBackdrop={false}
           maxHeightRatio={SHEET_HEIGHT_RATIO}
+          onHeightChange={setSheetHeight}
           onClose={closeRockSheet}
         />
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MapPanel } from '@/components/map/MapPanel';
 import { LocationNotice, selectNoticeStatus } from '@/components/map/position/LocationNotice';
@@ -13,16 +13,14 @@ import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 interface GeologyPanelProps {
   walk: WalkContent;
   onSelectRock(rockUnit: RockUnit): void;
-  onLayout(event: LayoutChangeEvent): void;
 }
 
-export function GeologyPanel({ walk, onSelectRock, onLayout }: GeologyPanelProps): ReactElement {
-  const hasWalkPosition = usePosition(({ walkPosition }) => walkPosition !== null);
+export function GeologyPanel({ walk, onSelectRock }: GeologyPanelProps): ReactElement {
   const hasNotice = usePosition((state) => selectNoticeStatus(state) !== null);
   return (
-    <MapPanel onLayout={onLayout}>
+    <MapPanel>
       <View style={styles.content}>
-        {hasWalkPosition && <RockUnderfootRow onPress={onSelectRock} />}
+        <RockUnderfootRow onPress={onSelectRock} />
         {hasNotice ? <LocationNotice /> : <StageProfile walk={walk} />}
       </View>
     </MapPanel>

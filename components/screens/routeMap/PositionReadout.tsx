@@ -32,19 +32,8 @@ export function PositionReadout({ onPress }: { onPress(fix: LocationFix): void }
   const altitude = fix && fix.altM !== null ? formatHeight(fix.altM) : null;
   const accuracy = fix && formatHeight(fix.accM);
 
-  return (
-    <TouchTarget
-      aria-label={t('readout.label', {
-        gridReference,
-        coordinates,
-        altitude: altitude?.text ?? unavailable,
-        accuracy: accuracy?.text ?? unavailable,
-      })}
-      accessibilityHint={t('readout.hint')}
-      disabled={!fix}
-      onPress={() => fix && onPress(fix)}
-      style={[styles.card, isNarrow && styles.narrowCard, { backgroundColor: colors.surface }]}
-    >
+  const card = (
+    <View style={[styles.card, isNarrow && styles.narrowCard, { backgroundColor: colors.surface }]}>
       <View style={styles.position}>
         <AppText variant="figure" color={color} isCompact style={isNarrow && styles.narrowFigure}>
           {gridReference}
@@ -67,6 +56,22 @@ export function PositionReadout({ onPress }: { onPress(fix: LocationFix): void }
         color={color}
         isCompact
       />
+    </View>
+  );
+  if (!fix) return card;
+
+  return (
+    <TouchTarget
+      aria-label={t('readout.label', {
+        gridReference,
+        coordinates,
+        altitude: altitude?.text ?? unavailable,
+        accuracy: accuracy?.text,
+      })}
+      accessibilityHint={t('readout.hint')}
+      onPress={() => onPress(fix)}
+    >
+      {card}
     </TouchTarget>
   );
 }

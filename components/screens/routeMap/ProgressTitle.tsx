@@ -71,8 +71,11 @@ function ApproachTitle({ walk, stageIndex }: ProgressTitleProps): ReactElement {
   const [lat, lon] = (walk.routeLines.at(stageIndex ?? 0) ?? walk.routeLines[0]).coords[0];
   const lengthM = stage ? stage.endM - stage.startM : walk.rockProfile.lengthM;
 
-  const detail = fix
-    ? t('routeProgress.toStart', formatDirection(calculateDirection(fix, { lat, lon })))
-    : t('routeProgress.length', { distance: formatLength(lengthM).text });
+  const toStart = fix && calculateDirection(fix, { lat, lon });
+  // A direction means nothing while the start is inside the accuracy circle.
+  const detail =
+    toStart && toStart.distanceM > fix.accM
+      ? t('routeProgress.toStart', formatDirection(toStart))
+      : t('routeProgress.length', { distance: formatLength(lengthM).text });
   return <MapTitle title={stage?.title ?? details.title} detail={detail} />;
 }

@@ -14,7 +14,6 @@ import { useTrailAlerts } from '@/hooks/map/useTrailAlerts';
 import { useActiveWalk } from '@/hooks/position/useActiveWalk';
 import { useLocationWatch } from '@/hooks/position/useLocationWatch';
 import type { LatLon } from '@/utils/geodesy/types';
-import { calculateRouteBounds } from '@/utils/mapStyle/framing';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 import { ProgressTitle } from './ProgressTitle';
@@ -32,7 +31,7 @@ function RouteMap({ walk, stageIndex }: { walk: WalkContent; stageIndex?: number
   useActiveWalk(walk);
   useLocationWatch();
   useTrailAlerts();
-  const view = useMapView(calculateRouteBounds(walk, stageIndex), stageIndex === undefined);
+  const view = useMapView(walk, stageIndex);
   const markerLayers = useMarkerLayers(walk);
 
   function handlePress(position: LatLon, features: Feature[]): void {

@@ -38,7 +38,6 @@ export function RoutePanel({ walk, stageIndex }: RoutePanelProps): ReactElement 
   const [expandedChoice, setExpandedChoice] = useState<boolean | null>(null);
   const [shownRockUnit, setShownRockUnit] = useState<RockUnit | null>(null);
   const [shownFix, setShownFix] = useState<LocationFix | null>(null);
-  const hasWalkPosition = usePosition(({ walkPosition }) => walkPosition !== null);
   const hasReadout = usePosition((state) => state.fix !== null || !selectNoticeStatus(state));
   const isExpanded = expandedChoice ?? windowHeight >= MIN_EXPANDED_WINDOW_HEIGHT;
 
@@ -63,7 +62,7 @@ export function RoutePanel({ walk, stageIndex }: RoutePanelProps): ReactElement 
           <View style={styles.content}>
             {isExpanded && (
               <Animated.View entering={FadeIn} style={styles.content}>
-                {hasWalkPosition && <RockUnderfootRow onPress={setShownRockUnit} />}
+                <RockUnderfootRow onPress={setShownRockUnit} />
                 <StageProfile walk={walk} stageIndex={stageIndex} />
               </Animated.View>
             )}

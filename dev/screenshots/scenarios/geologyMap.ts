@@ -14,6 +14,10 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Key');
     await driver.press(/^Under your feet/);
     await captureState('rock-sheet', MAIN_SCREEN);
+    await driver.press(/^Enlarge: /);
+    await captureState('enlarged-illustration');
+    await driver.press('Close');
+    await driver.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await driver.press('Close');
     await driver.getControl('Close').waitFor({ state: 'hidden' });
     await driver.setWalker({ fixedPosition: BIRMINGHAM });

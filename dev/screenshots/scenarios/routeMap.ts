@@ -1,4 +1,4 @@
-import { pressMarker } from '@/dev/screenshots/mapActions';
+import { dragMap, findPositionWestOfRoute, pressMarker } from '@/dev/screenshots/mapActions';
 import { DAY_WALK_TITLE, LONG_TRAIL_TITLE, type Scenario } from '@/dev/screenshots/scenario';
 import { HISTORY_KINDS, WAYPOINT_TYPES } from '@/utils/walkPackage/contentSchemas';
 
@@ -13,6 +13,10 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.getText(/to go/).waitFor();
     await driver.walkTo(5700);
     await captureState('following', MAIN_SCREEN);
+    await dragMap(driver, -110, 90);
+    await driver.getControl('Recentre').waitFor();
+    await captureState('panned');
+    await driver.press('Recentre');
     await driver.press('Show the whole route');
     await captureState('whole-route');
   },
@@ -61,9 +65,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   async away(driver, captureState) {
     await driver.startWalk(DAY_WALK_TITLE);
     await driver.getText(/to go/).waitFor();
-    await driver.setWalker({ distanceAlongM: 2600 });
-    await driver.walkTo(2700);
-    await driver.setWalker({ offsetM: -140 });
+    await driver.setWalker({ fixedPosition: await findPositionWestOfRoute(driver) });
     await driver.getText("You're off the route").waitFor();
     await captureState('off-route', MAIN_SCREEN);
     await driver.setWalker({ fixedPosition: BIRMINGHAM });
@@ -73,11 +75,13 @@ export const SCENARIOS: Record<string, Scenario> = {
   },
 
   async longTrail(driver, captureState) {
+    await driver.setWalker({ hasSignal: false });
     await driver.startWalk(LONG_TRAIL_TITLE);
-    await driver.setWalker({ distanceAlongM: 24_000 });
+    await captureState('long-trail');
+    await driver.setWalker({ hasSignal: true, distanceAlongM: 24_000 });
     await driver.walkTo(24_100);
     await captureState('stage', MAIN_SCREEN);
-    await driver.press('Show the whole route');
-    await captureState('long-trail');
+    await driver.press('Show the whole stage');
+    await captureState('whole-stage');
   },
 };

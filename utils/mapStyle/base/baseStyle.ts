@@ -46,8 +46,8 @@ function createLayers(colors: MapColors, variant: MapVariant): LayerSpecificatio
     createAnchorLayer('route'),
     createAnchorLayer('track'),
     ...createNameLabelLayers(colors),
-    createAnchorLayer('markers'),
     createAnchorLayer('routeEnds'),
+    createAnchorLayer('markers'),
     createAnchorLayer('walker'),
     createAnchorLayer('pin'),
   ];

@@ -21,6 +21,13 @@ interface LabelStyle {
 const PEAK_MIN_ZOOM = 11;
 const ALONG_LINE = { 'symbol-placement': 'line', 'text-max-angle': 28 } as const;
 
+/** Clear of a summit's dot, and of the flag or stage ring that a route puts in a town. */
+const BESIDE_POINT: LabelStyle['layout'] = {
+  'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+  'text-radial-offset': 0.8,
+  'text-justify': 'auto',
+};
+
 const CONTOUR_LABEL: LabelStyle = {
   id: 'contour-label',
   features: selectTileFeatures('contour', 'index'),
@@ -92,9 +99,10 @@ const NAME_LABELS: LabelStyle[] = [
         ['get', 'name'],
       ],
       'text-size': interpolateByZoom([11, 10.5], [15, 12.5]),
-      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
-      'text-radial-offset': 0.8,
-      'text-justify': 'auto',
+      ...BESIDE_POINT,
+      // Far enough out to clear the marker that a walk often has on a summit.
+      'text-radial-offset': 1.7,
+      'text-padding': 1,
     },
   },
   {
@@ -103,7 +111,7 @@ const NAME_LABELS: LabelStyle[] = [
     minZoom: 9.5,
     color: 'label',
     font: 'medium',
-    layout: { 'text-size': interpolateByZoom([10, 11], [15, 15]) },
+    layout: { 'text-size': interpolateByZoom([10, 11], [15, 15]), ...BESIDE_POINT },
   },
   {
     id: 'town-label',
@@ -111,7 +119,7 @@ const NAME_LABELS: LabelStyle[] = [
     minZoom: 0,
     color: 'label',
     font: 'medium',
-    layout: { 'text-size': interpolateByZoom([7, 12], [14, 18]) },
+    layout: { 'text-size': interpolateByZoom([7, 12], [14, 18]), ...BESIDE_POINT },
   },
 ];
 

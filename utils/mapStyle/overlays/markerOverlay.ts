@@ -45,7 +45,7 @@ function createCategoryLayers(
   const layout = {
     visibility: getVisibility(category, hiddenCategories),
     'icon-image': category,
-    'icon-size': interpolateByZoom([11, 0.72 / ICON_PIXEL_RATIO], [14.5, 1 / ICON_PIXEL_RATIO]),
+    'icon-size': interpolateByZoom([11, 0.72 / ICON_PIXEL_RATIO], [14, 1 / ICON_PIXEL_RATIO]),
   };
   return [
     {
@@ -95,7 +95,7 @@ export function createMarkerRingOverlay(position: LatLon, scheme: ColorScheme): 
         paint: {
           'circle-color': casing,
           'circle-opacity': 0.6,
-          'circle-radius': interpolateByZoom([11, 15], [14.5, 20]),
+          'circle-radius': interpolateByZoom([11, 15], [14, 20]),
           'circle-stroke-color': selection,
           'circle-stroke-width': 2.5,
         },

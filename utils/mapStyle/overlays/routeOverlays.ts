@@ -92,7 +92,6 @@ export function createRouteEndsOverlay(
         },
       },
       {
-        // A car park usually shares the start's position, so the flag must not displace its marker.
         id: 'route-flags',
         type: 'symbol',
         filter: matchProperty('role', 'flag'),
@@ -101,7 +100,6 @@ export function createRouteEndsOverlay(
           'icon-size': interpolateByZoom([10, 0.75 / ICON_PIXEL_RATIO], [14, 1 / ICON_PIXEL_RATIO]),
           'icon-anchor': 'bottom',
           'icon-allow-overlap': true,
-          'icon-ignore-placement': true,
         },
       },
     ],
