@@ -75,7 +75,9 @@ export function createCaptionWriter(): CaptionWriter {
           `Go ${compassName}.`,
         ]);
     if (!event.heading) return `${writeHeading(viewpoint)}. ${direction} ${writeRemark(input)}`;
-    return `${event.heading}. ${event.note}${event.isFinish ? '' : ` ${direction}`}`;
+    if (event.isFinish) return `${event.heading}. ${event.note}`;
+    const caption = `${event.heading}. ${event.note} ${direction}`;
+    return event.feature?.kind === 'fork' ? `${caption} ${writeRemark(input)}` : caption;
   };
 }
 

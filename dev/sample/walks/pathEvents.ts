@@ -96,7 +96,7 @@ export function describeFork(
   if (isBend && getSide(turnDeg) !== routeSide) return undefined;
 
   const verb = Math.abs(turnDeg) >= MIN_TURN_DEG ? 'Turn' : 'Bear';
-  const branchNoun = isRoad(branch.wayClass) ? 'road' : branch.wayClass;
+  const branchNoun = isRoad(branch.wayClass) ? 'turning' : branch.wayClass;
   return {
     heading: isBend ? `${verb} ${routeSide} at the fingerpost` : `Keep ${routeSide} at the fork`,
     isTurnStated: true,

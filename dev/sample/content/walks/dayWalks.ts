@@ -89,7 +89,7 @@ export const DAY_WALKS: WalkDefinition[] = [
     start: { name: 'North Quarry', facilities: ['parking', 'toilet'] },
     stages: [
       {
-        via: `52.1155,-2.3295; St Ann's Well; North Hill; 52.1115,-2.3435; Worcestershire Beacon; Earnslaw Quarry;
+        via: `52.1155,-2.3295; 52.1095,-2.3295; St Ann's Well; North Hill; 52.1115,-2.3435; Worcestershire Beacon; Earnslaw Quarry;
           Wyche Cutting; 52.0985,-2.3545; 52.101,-2.372; 52.1035,-2.386; Mathon; 52.1155,-2.384; 52.117,-2.366; 52.126,-2.353;
           Tank Quarry`,
         end: { name: 'North Quarry', facilities: [] },
