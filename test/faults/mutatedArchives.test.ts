@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { packWalk } from '@/test/fixtures/packWalk';
 import { createTestWalk } from '@/test/fixtures/testWalk';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createMemoryKeyValueStore } from '@/test/fakes/memoryKeyValueStore';
 import { packWalk } from '@/test/fixtures/packWalk';
