@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
 import { Dialog } from '@/components/modals/Dialog';
 import { useServices } from '@/context/services/ServicesContext';
+import { useShowToast } from '@/context/toast/ToastProvider';
 import { useFormatters } from '@/hooks/format/useFormatters';
 import { useRecorderState } from '@/hooks/recording/useRecorderState';
 import { useRecordingActions } from '@/hooks/recording/useRecordingActions';
@@ -13,6 +14,7 @@ import { useTimeFormatters } from '@/hooks/recording/useTimeFormatters';
 export function InterruptionDialog(): ReactNode {
   const { t } = useTranslation();
   const { recorder } = useServices();
+  const showToast = useShowToast();
   const { formatDistance } = useFormatters();
   const { formatDay, formatTimeOfDay } = useTimeFormatters();
   const { startRecording, finishRecording, showFailure } = useRecordingActions();
@@ -23,9 +25,10 @@ export function InterruptionDialog(): ReactNode {
     recorder.acknowledgeInterruption().catch(showFailure);
   }
 
-  /** A failure's toast would be hidden behind the dialog. */
-  function dismissAfterFailure(isSuccessful: boolean): void {
-    if (!isSuccessful) dismissDialog();
+  /** The map may not be on screen to show a success, and the dialog would hide a failure's toast. */
+  async function showOutcome(action: Promise<boolean>, successMessage: string): Promise<void> {
+    if (await action) showToast({ icon: 'check-circle-outline', message: successMessage });
+    else dismissDialog();
   }
 
   const walk = { walkId: session.walkId, title: session.walkTitle };
@@ -42,12 +45,12 @@ export function InterruptionDialog(): ReactNode {
     >
       <Button
         label={t('recording.interruption.resume')}
-        onPress={() => startRecording(walk).then(dismissAfterFailure)}
+        onPress={() => showOutcome(startRecording(walk), t('recording.interruption.resumed'))}
       />
       <Button
         variant="secondary"
         label={t('recording.interruption.finish')}
-        onPress={() => finishRecording().then(dismissAfterFailure)}
+        onPress={() => showOutcome(finishRecording(), t('recording.interruption.saved'))}
       />
       <Button variant="plain" label={t('common.notNow')} onPress={dismissDialog} />
     </Dialog>

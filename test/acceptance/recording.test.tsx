@@ -103,6 +103,20 @@ it('reopens paused at 600 m after a kill, with Resume and Finish', async () => {
   expect(queryButton('Finish')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Resume recording', 'recording'],
+  ['Finish and save', 'finished'],
+])('after a kill, "%s" leaves the session %s', async (buttonName, state) => {
+  const phone = await launchOnRouteMap();
+  await recordTo(phone, 100);
+  await relaunchApp(phone);
+
+  await press(buttonName);
+
+  expect(await phone.sqlDatabase.queryRows('SELECT state FROM sessions')).toEqual([{ state }]);
+  expect(screen.queryByText('Recording paused')).toBeNull();
+});
+
 describe('without background permission', () => {
   it('shows a notice before recording starts', async () => {
     const phone = await launchOnRouteMap(WITHOUT_BACKGROUND);

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { getMapProps } from '@/test/fakes/FakeMapRenderer';
 import { getTestPosition, TEST_START } from '@/test/fixtures/testWalk';
@@ -53,6 +54,17 @@ describe('the description', () => {
 
     expect(await sendMail(phone)).toBeUndefined();
     expect(screen.getByText('Write at least 10 characters.')).toBeOnTheScreen();
+  });
+
+  it('scrolls into view when the keyboard shortens the form', async () => {
+    await launchOnReport();
+    const input = screen.getByLabelText('Description');
+    fireEvent(input, 'layout', { nativeEvent: { layout: { y: 158 } } });
+    fireEvent(input, 'focus');
+
+    screen.UNSAFE_getAllByType(ScrollView).at(-1).props.onLayout();
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 150 });
   });
 
   it('arrives as typed', async () => {

@@ -135,9 +135,15 @@ export function createRecorder({
     return !isBackgroundGranted;
   }
 
-  async function recordFixes(session: Session | null, fixes: LocationFix[]): Promise<void> {
+  async function recordFixes(
+    session: Session | null,
+    fixes: LocationFix[],
+    wasForeground: boolean,
+  ): Promise<void> {
     if (session?.state !== 'recording') return stopTask();
-    if (await isRecordingForbidden()) return pauseSession(session, 'backgrounded');
+    if (!wasForeground && (await isRecordingForbidden())) {
+      return pauseSession(session, 'backgrounded');
+    }
 
     // The phone was off or the app was force-quit, so the gap is neither distance nor time.
     const currentSession = wasSilentAtLoad ? startSegment(session) : session;
@@ -155,10 +161,11 @@ export function createRecorder({
     storeFixes(fixes) {
       // Fixes that arrive during a slow write share the next one, so that no backlog builds up.
       pendingFixes = pendingFixes.concat(fixes);
+      const wasForeground = appLifecycle.isForeground();
       return runOperation(async (session) => {
         const batch = pendingFixes;
         if (batch.length === 0) return;
-        await recordFixes(session, batch);
+        await recordFixes(session, batch, wasForeground);
         pendingFixes = pendingFixes.slice(batch.length);
       });
     },

@@ -1,18 +1,16 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { WalkImage } from '@/components/geology/WalkImage';
 import { RADIUS } from '@/constants/layout';
 import { useServices } from '@/context/services/ServicesContext';
 
 import { THUMBNAIL_SIZE } from './DeletableRow';
 
-/** `path` is in the file store. No disk cache, so that no copy outlives the file. */
+/** `path` is in the file store. */
 export function ImageThumbnail({ path }: { path: string }): ReactElement {
   const { fileStore } = useServices();
-  return (
-    <Image source={{ uri: fileStore.getFileUri(path) }} cachePolicy="memory" style={styles.image} />
-  );
+  return <WalkImage uri={fileStore.getFileUri(path)} style={styles.image} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 
 import { SectionHeading } from '@/components/text/SectionHeading';
@@ -35,9 +35,14 @@ export function MyWalksList({
   const { t } = useTranslation();
   const listRef = useRef<SwipeListView<MyWalksItem>>(null);
   const [itemToDelete, setItemToDelete] = useState<MyWalksItem | null>(null);
+  const [swipedRowKey, setSwipedRowKey] = useState<string | null>(null);
+
+  function closeRows(): void {
+    listRef.current?.closeAllOpenRows();
+  }
 
   function confirmDeletion(item: MyWalksItem): void {
-    listRef.current?.closeAllOpenRows();
+    closeRows();
     setItemToDelete(item);
   }
 
@@ -51,6 +56,18 @@ export function MyWalksList({
       case 'draft':
         return <DraftRow draft={item.draft} {...editingProps} />;
     }
+  }
+
+  /** A tap on a swiped row closes it instead of opening its screen. */
+  function renderSwipeableRow(item: MyWalksItem): ReactElement {
+    return (
+      <View>
+        {renderRow(item)}
+        {item.key === swipedRowKey && (
+          <Pressable accessible={false} onPress={closeRows} style={StyleSheet.absoluteFill} />
+        )}
+      </View>
+    );
   }
 
   function renderHeading(key: MyWalksSection['key']): ReactElement {
@@ -70,8 +87,8 @@ export function MyWalksList({
         ref={listRef}
         useSectionList
         sections={sections}
-        extraData={isEditing}
-        renderItem={({ item }) => renderRow(item)}
+        extraData={[isEditing, swipedRowKey]}
+        renderItem={({ item }) => renderSwipeableRow(item)}
         renderHiddenItem={({ item }) => <SwipeDeleteAction onPress={() => confirmDeletion(item)} />}
         renderSectionHeader={({ section }) => renderHeading(section.key as MyWalksSection['key'])}
         ListHeaderComponent={header}
@@ -80,6 +97,8 @@ export function MyWalksList({
         stickySectionHeadersEnabled={false}
         rightOpenValue={-SWIPE_DISTANCE}
         directionalDistanceChangeThreshold={SWIPE_START_THRESHOLD}
+        swipeGestureBegan={setSwipedRowKey}
+        onRowDidClose={(closedKey) => setSwipedRowKey((key) => (key === closedKey ? null : key))}
         disableRightSwipe
         closeOnRowPress={false}
         closeOnRowBeginSwipe

@@ -105,7 +105,13 @@ function WalkerPositionButton({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   fill: { flex: 1 },
   walkerButton: { position: 'absolute', top: SPACING.lg, right: SPACING.lg },
 });

@@ -34,6 +34,7 @@ export function LocationField({ draft, hasError, onAdjust }: LocationFieldProps)
   return (
     <>
       <SectionHeading title={t('report.location.heading')} />
+      {hasError && <FieldError error="noLocation" />}
       <TouchTarget
         aria-label={t(isConfirmed ? 'report.location.adjust' : 'report.location.set')}
         accessibilityHint={locationLabel}
@@ -46,13 +47,6 @@ export function LocationField({ draft, hasError, onAdjust }: LocationFieldProps)
           },
         ]}
       >
-        <View style={styles.map}>
-          <ProblemMap
-            walkId={draft.walkId}
-            camera={camera}
-            pinPosition={isConfirmed ? camera.center : null}
-          />
-        </View>
         <View style={styles.row}>
           <ListRow
             title={locationLabel}
@@ -64,14 +58,20 @@ export function LocationField({ draft, hasError, onAdjust }: LocationFieldProps)
             }
           />
         </View>
+        <View style={styles.map}>
+          <ProblemMap
+            walkId={draft.walkId}
+            camera={camera}
+            pinPosition={isConfirmed ? camera.center : null}
+          />
+        </View>
       </TouchTarget>
-      {hasError && <FieldError error="noLocation" />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderWidth: 1.5, borderRadius: RADIUS.md },
-  map: { height: 140, pointerEvents: 'none' },
+  map: { height: 160, pointerEvents: 'none' },
   row: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 });

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RockIcon } from '@/components/geology/RockIcon';
 import { LinkRow } from '@/components/listItems/LinkRow';
 import { AppText } from '@/components/text/AppText';
 import { SectionHeading } from '@/components/text/SectionHeading';
+import { SPACING } from '@/constants/layout';
 import { useAgeFormatters } from '@/hooks/format/useAgeFormatters';
 import { calculateMidpointAgeMa } from '@/utils/geology/rockAge';
 import { findRockPeriod } from '@/utils/timescale/rockPeriod';
@@ -18,7 +19,7 @@ export function RocksCrossed({ rocks }: { rocks: RockSummary[] }): ReactElement 
   const navigation = useNavigation();
   const { formatAge } = useAgeFormatters();
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeading
         title={t('session.rocksCrossed')}
         detail={t('session.rockCount', { count: rocks.length })}
@@ -39,3 +40,7 @@ export function RocksCrossed({ rocks }: { rocks: RockSummary[] }): ReactElement 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.xs },
+});

@@ -8,7 +8,9 @@ import type { Track } from '@/utils/recording/track';
 
 /** Keeps a very short track from filling the map at its highest zoom. */
 const TRACK_MARGIN_M = 80;
-const PADDING = { top: SPACING.xl, right: SPACING.xl, bottom: SPACING.xl, left: SPACING.xl };
+
+/** Leaves room for the start marker above the track and the map credit below it. */
+const PADDING = { top: 44, right: SPACING.xl, bottom: 44, left: SPACING.xl };
 
 interface SessionMapProps {
   content: WalkContentState;

@@ -25,7 +25,9 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Record with the screen on');
     await driver.getControl('Pause').waitFor();
     await driver.walkTo(200);
-    await driver.setDeviceAndResume({});
+    await driver.setDevice({ isForeground: false });
+    await driver.getText('Recording paused').waitFor();
+    await driver.setDevice({ isForeground: true });
     await captureState('paused-in-background', { isMainScreen: true });
     await driver.press('Resume recording');
     await driver.getControl('Pause').waitFor();

@@ -95,6 +95,19 @@ describe('the background task without a UI', () => {
   });
 });
 
+it('stores fixes from the foreground that are still queued when the app leaves it', async () => {
+  const harness = await startTestRecording({ isBackgroundGranted: false });
+  void harness.recorder.storeFixes(createPoints(0, 100));
+
+  harness.device.setState({ isForeground: false });
+  await harness.recorder.enforceBackgroundPermission();
+
+  expect(await harness.readSession()).toMatchObject({
+    state: 'paused',
+    distanceM: expect.closeTo(100, 2),
+  });
+});
+
 describe('a failed write', () => {
   let harness;
 
