@@ -58,11 +58,11 @@ export function useTrailAlerts(): void {
   const handlePositionChange = useEffectEvent((current: WalkPosition, previous: WalkPosition) => {
     const rock = current.confirmedRockUnit;
     const previousRock = previous.confirmedRockUnit;
-    if (isRockAlertEnabled && rock && previousRock && rock.id !== previousRock.id) {
+    if (isOffRouteAlertEnabled && current.offRoute) {
+      // A rock's toast would cover the way back, so no rock is announced off the route.
+      if (!previous.offRoute) announceOffRoute(current.offRoute);
+    } else if (isRockAlertEnabled && rock && previousRock && rock.id !== previousRock.id) {
       announceNewRock(rock, previousRock);
-    }
-    if (isOffRouteAlertEnabled && current.offRoute && !previous.offRoute) {
-      announceOffRoute(current.offRoute);
     }
   });
 

@@ -171,6 +171,15 @@ describe('new-rock toast', () => {
     expect(countVibrations(phone, 'light')).toBe(0);
   });
 
+  it('does not cover the off-route banner', async () => {
+    const phone = await launchOnRouteMap();
+    await leaveRoute(phone);
+
+    await emitRepeatedFix(phone, getTestPosition(510, 80), 3);
+
+    expect(screen.queryByText(/^You've stepped/)).toBeNull();
+  });
+
   it('is shown while the photo guide is on top', async () => {
     const phone = await launchOnRouteMap();
     await press('Photos');

@@ -53,7 +53,7 @@ function OnRouteTitle({ walk, progress }: OnRouteTitleProps): ReactElement {
     distance: formatDistance(remainingM).text,
   });
   const detail = nextWaypoint
-    ? t('routeProgress.next', {
+    ? t(nextWaypoint.distanceM < ARRIVAL_DISTANCE_M ? 'routeProgress.here' : 'routeProgress.next', {
         name: getWaypointName(nextWaypoint.waypoint),
         distance: formatDistance(nextWaypoint.distanceM).text,
       })

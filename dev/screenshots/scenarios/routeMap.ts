@@ -26,13 +26,16 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press(/^Grid reference SO/);
     await captureState('large-grid-reference', MAIN_SCREEN);
     await driver.press('Close');
-    await driver.press('Map layers');
-    await captureState('layers');
-    await driver.press('Close');
     await driver.press('Show the whole route');
     await pressMarker(driver, ['pointOfInterest', ...WAYPOINT_TYPES]);
     await captureState('waypoint-card', MAIN_SCREEN);
     await driver.press('Close');
+    await driver.press('Map layers');
+    await driver.press('Points of interest', 'switch');
+    await captureState('layers');
+    await driver.press('Close');
+    await driver.press('Recentre');
+    await driver.press('Show the whole route');
     await pressMarker(driver, HISTORY_KINDS);
     await captureState('history-card');
   },

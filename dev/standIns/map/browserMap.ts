@@ -13,6 +13,8 @@ const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 export function moveCamera(map: MapLibreMap, camera: MapCamera, duration: number): void {
   const { padding = NO_PADDING } = camera;
+  // The map observes its container a frame late, and an animation aims at the centre that it knows.
+  if (map.getCanvas().clientHeight !== map.getContainer().clientHeight) map.resize();
   if ('bounds' in camera) {
     map.fitBounds(camera.bounds, { padding, duration, linear: true });
     return;
