@@ -9,6 +9,9 @@ import { convertToFix } from './locationFix';
 /** The operating system stores this name with the running task, so it must never change. */
 const TASK_NAME = 'trilobite-way-recording';
 
+/** A watch can start with the system's cached reading, which may come from anywhere. */
+const MAX_FIRST_READING_AGE_MS = 10_000;
+
 const UPDATE_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
   // Android would otherwise report only every 50 m. iOS ignores `timeInterval`.
@@ -40,11 +43,16 @@ export const locationSource: LocationSource = {
   },
   watchFixes(onFix, onError) {
     let isActive = true;
+    let isFirstReading = true;
     const subscription = Location.watchPositionAsync(
       UPDATE_OPTIONS,
       (location) => {
+        // Later readings are not compared, because the GPS clock and the device clock can differ.
+        const isCached =
+          isFirstReading && Date.now() - location.timestamp > MAX_FIRST_READING_AGE_MS;
+        isFirstReading = false;
         const fix = convertToFix(location);
-        if (isActive && fix) onFix(fix);
+        if (isActive && fix && !isCached) onFix(fix);
       },
       (reason) => isActive && onError(new Error(reason)),
     ).catch((error: Error) => {

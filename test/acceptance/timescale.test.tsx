@@ -141,6 +141,14 @@ describe('the marker', () => {
     await openTimescale();
     expect(queryMarker()).toHaveAccessibleName('Photo: 425 million years, Silurian');
   });
+
+  test('holds the last rock at a photo without mapped geology', async () => {
+    await launchWithWalk();
+    await press('Virtual walk');
+    for (let photoIndex = 0; photoIndex < 5; photoIndex++) await press('Next photo');
+    await openTimescale();
+    expect(queryMarker()).toHaveAccessibleName('Last rock: 244 million years, Triassic');
+  });
 });
 
 describe('the period sheet', () => {

@@ -28,7 +28,7 @@ export type WalkRole = 'open' | 'recording' | 'nearby';
 export interface PositionStore extends LocationWatcher {
   stateStore: StoreApi<PositionState>;
   registerWalk(walk: PackageData, role: WalkRole): Unsubscribe;
-  setVirtualRock(rockUnit: RockUnit | null): void;
+  setVirtualRock(virtualRock: CurrentRock | null): void;
 }
 
 const INITIAL_STATE: PositionState = {
@@ -137,9 +137,7 @@ export function createPositionStore(services: LocationServices): PositionStore {
         handleRegistrationsChange();
       };
     },
-    setVirtualRock(rockUnit) {
-      update({ virtualRock: rockUnit && { rockUnit, source: 'virtual' } });
-    },
+    setVirtualRock: (virtualRock) => update({ virtualRock }),
   };
 }
 

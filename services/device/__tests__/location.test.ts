@@ -83,6 +83,17 @@ describe('a watch', () => {
     ).resolves.toBe('removed');
   });
 
+  test('skips an old first reading', () => {
+    jest.useFakeTimers({ now: createLocation().timestamp + 60_000 });
+    Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+    const onFix = jest.fn();
+    locationSource.watchFixes(onFix, jest.fn());
+    [5, 8].forEach((accuracy) =>
+      Location.watchPositionAsync.mock.lastCall[1](createLocation({ accuracy })),
+    );
+    expect(onFix.mock.calls).toEqual([[expect.objectContaining({ accM: 8 })]]);
+  });
+
   test('reports a failure to start', async () => {
     Location.watchPositionAsync.mockRejectedValue(new Error('Not authorized'));
     const error = await new Promise((resolve) => locationSource.watchFixes(jest.fn(), resolve));
