@@ -2,6 +2,7 @@ import { join } from 'node:path';
 
 import type { Browser, CDPSession } from '@playwright/test';
 
+import { findControlProblems } from './controlAudit';
 import { PreviewDriver } from './PreviewDriver';
 import type { CaptureState, Scenario } from './scenario';
 
@@ -65,6 +66,10 @@ export async function runScenario(
       const path = join(outputDirectory, `${groupName}-${stateName}-${variant.suffix}.png`);
       await page.screenshot({ path });
       picturePaths.push(path);
+    }
+    for (const problem of await findControlProblems(page)) {
+      console.error(`  ${stateName}: ${problem}`);
+      process.exitCode = 1;
     }
     await applyVariant(driver, session, VARIANTS[0]);
   };
