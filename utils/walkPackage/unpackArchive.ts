@@ -3,7 +3,8 @@ import type { Checkpoint } from '@/utils/async/checkpoint';
 
 import { createArchiveParser } from './archiveParser';
 
-const CHUNK_BYTES = 64 * 1024;
+/** Each read allocates a buffer. Larger ones pile up between garbage collections, for little gain. */
+const CHUNK_BYTES = 16 * 1024;
 
 interface UnpackOptions {
   archivePath: string;
