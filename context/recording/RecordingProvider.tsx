@@ -6,6 +6,7 @@ import { useServices } from '@/context/services/ServicesContext';
 import { useShowToast } from '@/context/toast/ToastProvider';
 import { usePosition } from '@/hooks/position/usePosition';
 import { useRecorderState } from '@/hooks/recording/useRecorderState';
+import { createRecordingNotification } from '@/utils/recording/notification';
 
 /** Connects the recorder to the UI's life cycle, and shows its notices on every screen. */
 export function RecordingProvider({ children }: PropsWithChildren): ReactElement {
@@ -17,13 +18,13 @@ export function RecordingProvider({ children }: PropsWithChildren): ReactElement
   const isBackgroundDenied = usePosition(({ access }) => access?.isBackgroundGranted === false);
 
   useEffect(() => {
-    function showFailure(): void {
-      showToast({ icon: 'alert-circle-outline', message: t('recording.checkFailed') });
+    function reconcileSession(): void {
+      recorder.reconcileSession(createRecordingNotification(t)).catch(() => {
+        showToast({ icon: 'alert-circle-outline', message: t('recording.checkFailed') });
+      });
     }
-    recorder.recoverSession().catch(showFailure);
-    return appLifecycle.subscribe(() => {
-      recorder.enforceBackgroundPermission().catch(showFailure);
-    });
+    reconcileSession();
+    return appLifecycle.subscribe(reconcileSession);
   }, [appLifecycle, recorder, showToast, t]);
 
   // Without background permission, the automatic screen lock would pause the recording.

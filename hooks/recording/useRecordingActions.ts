@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/services/ServicesContext';
 import { useShowToast } from '@/context/toast/ToastProvider';
+import { createRecordingNotification } from '@/utils/recording/notification';
 import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
 
 import { useFinishSession } from './useFinishSession';
@@ -47,10 +48,7 @@ export function useRecordingActions(): RecordingActions {
   return {
     startRecording: ({ walkId, title }) =>
       recorder
-        .startRecording(
-          { walkId, walkTitle: title },
-          { title: t('recording.notification.title'), body: t('recording.notification.body') },
-        )
+        .startRecording({ walkId, walkTitle: title }, createRecordingNotification(t))
         .then(confirmSuccess, showFailure),
     pauseRecording: () => recorder.pauseRecording().then(confirmSuccess, showFailure),
     finishRecording: () => finishSession().then(confirmSuccess, showFinishFailure),

@@ -24,7 +24,7 @@ export interface SendFlow {
 export function useSendFlow(draft: ProblemDraft, onSent: () => void): SendFlow {
   const { t } = useTranslation();
   const { fileStore, haptics, mailComposer, shareSheet } = useServices();
-  const { deleteDraft } = useDraftManager();
+  const { deleteSentDraft } = useDraftManager();
   const showToast = useShowToast();
   const [prompt, setPrompt] = useState<SendPrompt | null>(null);
   const [isBusy, setIsBusy] = useState(false);
@@ -53,7 +53,7 @@ export function useSendFlow(draft: ProblemDraft, onSent: () => void): SendFlow {
   }
 
   function completeReport(): Promise<null> {
-    return deleteDraft(draft.id).then(
+    return deleteSentDraft(draft).then(
       () => {
         haptics.playFeedback('success');
         showToast({ icon: 'check-circle-outline', message: t('report.sent') });

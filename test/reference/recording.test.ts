@@ -4,12 +4,13 @@ import { join } from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
 
 import {
+  calculateTrackDistanceM,
   selectStoredPoints,
   setFixInterval,
   WALKING_SPEED_M_PER_S,
 } from '@/test/support/trackFixtures';
 import { calculateDistanceM } from '@/utils/geodesy/distance';
-import { buildFinishedTrack, calculateTrackDistanceM } from '@/utils/recording/track';
+import { buildFinishedTrack } from '@/utils/recording/track';
 import { createRouteIndex, getRoutePointAt } from '@/utils/route/routeIndex';
 
 /** A stop is at least 2 minutes within 15 m of one position. */

@@ -22,6 +22,7 @@ export async function createRecorderHarness(deviceState?: Partial<DeviceState>) 
     recorder: createRecorder(dependencies),
     relaunch: () => void (harness.recorder = createRecorder(dependencies)),
     record: () => harness.recorder.startRecording(TEST_SESSION_WALK, TEST_NOTIFICATION),
+    reconcile: () => harness.recorder.reconcileSession(TEST_NOTIFICATION),
     getState: () => harness.recorder.store.getState(),
     setReadOnly: (isReadOnly: boolean) =>
       sqlDatabase.executeScript(`PRAGMA query_only = ${isReadOnly}`),

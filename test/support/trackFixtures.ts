@@ -1,6 +1,6 @@
 import { getTestPosition } from '@/test/fixtures/testWalk';
 import type { LocationFix } from '@/utils/geodesy/types';
-import { shouldStoreFix } from '@/utils/recording/track';
+import { buildFinishedTrack, getTrackDistanceM, shouldStoreFix } from '@/utils/recording/track';
 import type { TrackPoint } from '@/utils/recording/types';
 
 export const TRACK_START_MS = Date.parse('2027-01-09T10:00:00Z');
@@ -43,4 +43,8 @@ export function selectStoredPoints(fixes: LocationFix[]) {
     if (shouldStoreFix(points.at(-1), fix)) points.push({ ...fix, sessionId: 'session' });
   }
   return points;
+}
+
+export function calculateTrackDistanceM(points: TrackPoint[]) {
+  return getTrackDistanceM(buildFinishedTrack(points));
 }

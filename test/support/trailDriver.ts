@@ -21,10 +21,9 @@ export async function openMyWalks() {
   await press('My Walks');
 }
 
-/** Kills the app, which stops its location task, and launches it again. */
+/** Kills the app and launches it again. Its location task stays registered, as on a phone. */
 export async function relaunchApp(phone: TestPhone) {
   screen.unmount();
-  await phone.adapters.locationSource.stopBackgroundTask();
   await launchApp(phone);
 }
 

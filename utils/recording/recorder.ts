@@ -28,22 +28,30 @@ export interface Recorder {
   store: Pick<StoreApi<RecorderState>, 'getState' | 'getInitialState' | 'subscribe'>;
   /** The background task's handler. If it rejects, the next call stores its fixes. */
   storeFixes(fixes: LocationFix[]): Promise<void>;
-  /** For a launch of the UI: pauses a recording session whose task is no longer running. */
-  recoverSession(): Promise<void>;
+  /**
+   * Call at launch and on each change of app state. In the background, pauses a session without
+   * permission to record there. In the foreground, pauses one that a kill has interrupted.
+   */
+  reconcileSession(notification: BackgroundNotification): Promise<void>;
   /** Resumes the open session or starts one. Rejects when another walk's session is open. */
   startRecording(
     walk: Pick<Session, 'walkId' | 'walkTitle'>,
     notification: BackgroundNotification,
   ): Promise<void>;
   pauseRecording(): Promise<void>;
-  /** Pauses if the app is in the background without permission to record there. */
-  enforceBackgroundPermission(): Promise<void>;
   acknowledgeInterruption(): Promise<void>;
   retrySave(): Promise<void>;
   /** `rockUnits` are those of the session's walk. A failed write rejects and leaves it paused. */
   finishSession(rockUnits: RockUnit[]): Promise<void>;
   deleteSession(sessionId: string): Promise<void>;
 }
+
+/**
+ * The system keeps the task registered after a kill, so registration does not show that recording
+ * continued. `started`: this process started the task. `restored`: the system relaunched the app in
+ * the background, and it has stored a point there. `unknown`: neither.
+ */
+type TaskOrigin = 'started' | 'restored' | 'unknown';
 
 interface RecorderDependencies {
   sessionRepository: SessionRepository;
@@ -64,8 +72,7 @@ export function createRecorder({
     revision: 0,
   }));
   let isLoaded = false;
-  /** True when the loaded session was recording, but had received nothing for a long time. */
-  let wasSilentAtLoad = false;
+  let taskOrigin: TaskOrigin = 'unknown';
   /** Cached until the app next changes state, so that a fix costs no permission query. */
   let isBackgroundGranted = false;
   let log = createPointLog([]);
@@ -90,7 +97,6 @@ export function createRecorder({
     if (isLoaded) return store.getState().session;
     const session = await sessionRepository.findOpenSession();
     if (session) log = createPointLog(await sessionRepository.listTrackPoints(session.id));
-    wasSilentAtLoad = session !== null && isSilent(session);
     isLoaded = true;
     publishSession(session);
     return session;
@@ -102,7 +108,6 @@ export function createRecorder({
 
   /** A failed write does not stop the recording: the points stay in `log.unsavedPoints`. */
   async function updateSession(session: Session): Promise<void> {
-    wasSilentAtLoad = false;
     try {
       await sessionRepository.saveSession(session, log.unsavedPoints);
     } catch {
@@ -117,6 +122,11 @@ export function createRecorder({
     const outline = createTrackOutline(log.track);
     await updateSession({ ...session, state: 'paused', interruption, outline });
     await stopTask();
+  }
+
+  async function startTask(notification: BackgroundNotification): Promise<void> {
+    await locationSource.startBackgroundTask(notification);
+    taskOrigin = 'started';
   }
 
   async function stopTask(): Promise<void> {
@@ -144,15 +154,30 @@ export function createRecorder({
     if (!wasForeground && (await isRecordingForbidden())) {
       return pauseSession(session, 'backgrounded');
     }
+    const isRelaunch = taskOrigin === 'unknown';
+    if (isRelaunch && wasForeground) return pauseSession(session, 'terminated');
 
-    // The phone was off or the app was force-quit, so the gap is neither distance nor time.
-    const currentSession = wasSilentAtLoad ? startSegment(session) : session;
+    // The time for which the phone was off adds neither distance nor duration.
+    const currentSession = isRelaunch && isSilent(session) ? startSegment(session) : session;
     const previousPointCount = log.points.length;
     logFixes(log, currentSession, fixes);
     if (log.points.length === previousPointCount) return;
 
+    if (isRelaunch) taskOrigin = 'restored';
     const distanceM = getTrackDistanceM(log.track);
     await updateSession({ ...advanceClock(currentSession), distanceM });
+  }
+
+  async function recoverSession(
+    session: Session,
+    notification: BackgroundNotification,
+  ): Promise<void> {
+    if (taskOrigin === 'restored' && !isSilent(session)) {
+      // Android restores a task without its foreground service, and then delivers few fixes.
+      await startTask(notification).catch(() => pauseSession(session, 'terminated'));
+    } else if (taskOrigin !== 'started' || !(await locationSource.isBackgroundTaskRunning())) {
+      await pauseSession(session, 'terminated');
+    }
   }
 
   return {
@@ -170,12 +195,13 @@ export function createRecorder({
       });
     },
 
-    recoverSession: () =>
+    reconcileSession: (notification) =>
       runOperation(async (session) => {
+        isBackgroundGranted = false;
         if (session?.state !== 'recording') return stopTask();
-        // The system reports a task as running when it restores it at launch after a force-quit.
-        if (wasSilentAtLoad || !(await locationSource.isBackgroundTaskRunning())) {
-          await pauseSession(session, 'terminated');
+        if (appLifecycle.isForeground()) return recoverSession(session, notification);
+        if (taskOrigin === 'started' && (await isRecordingForbidden())) {
+          await pauseSession(advanceClock(session), 'backgrounded');
         }
       }),
 
@@ -185,21 +211,13 @@ export function createRecorder({
           throw new Error(`Session ${session.id} is still open on walk ${session.walkId}`);
         }
         if (session?.state === 'recording') return;
-        await locationSource.startBackgroundTask(notification);
+        await startTask(notification);
         await updateSession(session ? startSegment(session) : createSession(walkId, walkTitle));
       }),
 
     pauseRecording: () =>
       runOperation(async (session) => {
         if (session?.state === 'recording') await pauseSession(advanceClock(session));
-      }),
-
-    enforceBackgroundPermission: () =>
-      runOperation(async (session) => {
-        isBackgroundGranted = false;
-        if (session?.state === 'recording' && (await isRecordingForbidden())) {
-          await pauseSession(advanceClock(session), 'backgrounded');
-        }
       }),
 
     acknowledgeInterruption: () =>

@@ -44,10 +44,6 @@ export function shouldStoreFix(previousPoint: TrackPoint | undefined, fix: Locat
 }
 
 /** The sum of haversine lengths within each segment, without outliers and drift at rest. */
-export function calculateTrackDistanceM(points: TrackPoint[]): number {
-  return getTrackDistanceM(buildFinishedTrack(points));
-}
-
 export function getTrackDistanceM({ segments }: Track): number {
   return segments.reduce((sumM, segment) => sumM + segment.distanceM, 0);
 }

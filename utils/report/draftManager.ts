@@ -26,6 +26,8 @@ export interface DraftManager {
   updateDraft(draft: ProblemDraft, changes: Partial<ProblemDraft>): Promise<void>;
   pickPhoto(draft: ProblemDraft, source: PhotoSource): Promise<PhotoPickerResult['status']>;
   deleteDraft(draftId: string): Promise<void>;
+  /** Keeps the photo until the next launch, because the receiving app may still be reading it. */
+  deleteSentDraft(draft: ProblemDraft): Promise<void>;
 }
 
 interface DraftManagerDependencies {
@@ -45,6 +47,7 @@ export function createDraftManager({
     drafts: [],
     unsavedDraftIds: [],
   }));
+  const sentDrafts: ProblemDraft[] = [];
 
   function findDraft(draftId: string): ProblemDraft | undefined {
     return store.getState().drafts.find(({ id }) => id === draftId);
@@ -72,10 +75,11 @@ export function createDraftManager({
     }
   }
 
-  /** Keeps each photo that a stored or in-memory draft refers to. */
+  /** Keeps each photo that a stored, in-memory or sent draft refers to. */
   async function removeOrphanPhotos(): Promise<void> {
     try {
-      const drafts = [...(await draftRepository.listDrafts()), ...store.getState().drafts];
+      const storedDrafts = await draftRepository.listDrafts();
+      const drafts = [...storedDrafts, ...store.getState().drafts, ...sentDrafts];
       const referencedPaths = new Set(drafts.map(({ photoPath }) => photoPath));
       for (const name of await fileStore.listDirectory(PHOTO_DIRECTORY)) {
         const path = `${PHOTO_DIRECTORY}/${name}`;
@@ -120,9 +124,18 @@ export function createDraftManager({
     });
   }
 
+  function deleteDraft(draftId: string): Promise<void> {
+    return enqueueTask(async () => {
+      await draftRepository.deleteDraft(draftId);
+      store.setState(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== draftId) }));
+      await removeOrphanPhotos();
+    });
+  }
+
   return {
     store,
     updateDraft,
+    deleteDraft,
 
     async loadDrafts() {
       try {
@@ -143,11 +156,9 @@ export function createDraftManager({
       return receivePhoto(draft, () => photoPicker.pickPhoto(source));
     },
 
-    deleteDraft: (draftId) =>
-      enqueueTask(async () => {
-        await draftRepository.deleteDraft(draftId);
-        store.setState(({ drafts }) => ({ drafts: drafts.filter(({ id }) => id !== draftId) }));
-        await removeOrphanPhotos();
-      }),
+    deleteSentDraft(draft) {
+      sentDrafts.push(draft);
+      return deleteDraft(draft.id);
+    },
   };
 }

@@ -1,10 +1,15 @@
 import * as fc from 'fast-check';
 
 import { startTestRecording } from '@/test/support/recorderHarness';
-import { createPoint, createPoints, TRACK_START_MS } from '@/test/support/trackFixtures';
+import {
+  calculateTrackDistanceM,
+  createPoint,
+  createPoints,
+  TRACK_START_MS,
+} from '@/test/support/trackFixtures';
 import { getTestPosition } from '@/test/fixtures/testWalk';
 
-import { buildTrack, calculateTrackDistanceM, getTrackDistanceM } from '../track';
+import { buildTrack, getTrackDistanceM } from '../track';
 
 const OPTIONS = { seed: 20270109, numRuns: 40 };
 
@@ -25,8 +30,9 @@ function createScenarioArbitrary(...actions) {
   return fc.array(stepArbitrary, { minLength: 20, maxLength: 80 });
 }
 
+/** Runs in the background, where a relaunch continues the session. */
 async function runScenario(steps) {
-  const harness = await startTestRecording();
+  const harness = await startTestRecording({ isForeground: false });
   const actions = {
     pause: () => harness.recorder.pauseRecording(),
     resume: () => harness.record(),

@@ -1,4 +1,5 @@
 import {
+  calculateTrackDistanceM,
   createPoint,
   createPoints,
   selectStoredPoints,
@@ -8,7 +9,7 @@ import { getTestPosition } from '@/test/fixtures/testWalk';
 import { interpolate } from '@/utils/geodesy/interpolate';
 import { addDrift } from '@/utils/position/__tests__/positionFixtures';
 
-import { buildTrack, calculateTrackDistanceM, extendTrack, shouldStoreFix } from '../track';
+import { buildTrack, extendTrack, shouldStoreFix } from '../track';
 import { MAX_CHUNK_POSITION_COUNT } from '../trackChunks';
 
 const FAR_POSITION = getTestPosition(100, 3000);
@@ -45,7 +46,7 @@ describe('shouldStoreFix', () => {
   });
 });
 
-describe('calculateTrackDistanceM', () => {
+describe('track distance', () => {
   it('is 0 without a step', () => {
     expect([calculateTrackDistanceM([]), calculateTrackDistanceM([createPoint(0)])]).toEqual([
       0, 0,

@@ -95,6 +95,23 @@ it.each([
   expect(fileStore.files.size).toBe(expectedCount);
 });
 
+describe('the photo of a sent draft', () => {
+  beforeEach(async () => {
+    await manager.pickPhoto(draft, 'camera');
+    await manager.deleteSentDraft(manager.store.getState().drafts[0]);
+  });
+
+  it('stays for the mail app to read', () => {
+    expect(fileStore.files.size).toBe(1);
+  });
+
+  it('is removed at the next launch', async () => {
+    await launchManager();
+
+    expect(fileStore.files.size).toBe(0);
+  });
+});
+
 it('removes at launch a photo that no draft refers to', async () => {
   fileStore.files.set('drafts/orphan.jpg', Uint8Array.of(1));
 
