@@ -2,13 +2,15 @@ import { availableParallelism } from 'node:os';
 import { Readable } from 'node:stream';
 
 /** Like `Promise.all(items.map(mapItem))`, with a bounded number of calls in progress. */
-export function mapConcurrently<Item, Result>(
+export async function mapConcurrently<Item, Result>(
   items: Item[],
-  mapItem: (item: Item, index: number) => Promise<Result>,
+  mapItem: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {
-  return Readable.from(items.entries())
-    .map(([index, item]: [number, Item]) => mapItem(item, index), {
+  // Each result is wrapped because a stream cannot carry null.
+  const wrappedResults: { result: Result }[] = await Readable.from(items)
+    .map(async (item: Item) => ({ result: await mapItem(item) }), {
       concurrency: availableParallelism() * 2,
     })
     .toArray();
+  return wrappedResults.map(({ result }) => result);
 }

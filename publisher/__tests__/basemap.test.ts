@@ -4,7 +4,7 @@ import { PbfReader } from 'pbf';
 
 import { IssueLog } from '../IssueLog';
 import { readGlyphEntries, restrictToPackagedGlyphs } from '../map/glyphs';
-import { calculateMapExtent, intersectsCoverage } from '../map/tileCoverage';
+import { calculateMapExtent, createCoverageFilter } from '../map/tileCoverage';
 import { createVectorTiles } from '../map/vectorTiles';
 import { readBasemap } from '../source/readBasemap';
 import { listTileProperties } from './support/testBuild';
@@ -125,7 +125,7 @@ describe('vector tiles', () => {
   ])('at zoom %d, reach 6 km from the route: %s', async (zoom, isCovered) => {
     const { coverage } = await readFeatures();
 
-    expect(intersectsCoverage(coverage, zoom, [-2.34, 52.174, -2.34, 52.174])).toBe(isCovered);
+    expect(createCoverageFilter(coverage)(zoom, [-2.34, 52.174, -2.34, 52.174])).toBe(isCovered);
   });
 });
 

@@ -1,6 +1,8 @@
+import { basename } from 'node:path';
+
 import sharp from 'sharp';
 
-import { encodePhoto } from '../archive/encodeImage';
+import { encodeArtwork, encodePhoto } from '../archive/encodeImage';
 import { createImage, formatTrack, readTestSource, ROUTE } from './support/testSource';
 
 const GPS_TAGS = {
@@ -124,6 +126,31 @@ describe('walking order', () => {
   test('follows the bearing when the rows fit either leg', async () => {
     expect(await readDistancesM(SPUR, ['52.1009,180'])).toEqual([2100]);
   });
+
+  test('follows the bearing of a row that was added out of order', async () => {
+    expect(await readDistancesM(SPUR, ['52.105,180', '52.1009,0'])).toEqual([100, 1700]);
+  });
+
+  test('follows the numbers in the file names when there is no photos.csv', async () => {
+    const content = await createJpeg(GPS_TAGS);
+    const { walk } = await readTestSource({
+      'walks/ridge/route.gpx': formatTrack(SPUR),
+      'walks/ridge/photos/9.jpg': content,
+      'walks/ridge/photos/10.jpg': content,
+    });
+
+    expect(walk.photos.map(({ image }) => basename(image.path))).toEqual(['9.jpg', '10.jpg']);
+  });
+
+  test('points a photo 12 m before the tip of a spur towards the tip', async () => {
+    const { walk } = await readTestSource({
+      'walks/ridge/route.gpx': formatTrack(SPUR),
+      'walks/ridge/photos/a.jpg': await createJpeg(),
+      'walks/ridge/photos.csv': 'file,caption,lat,lon\na.jpg,,52.109892,-2.34',
+    });
+
+    expect(walk.photos[0].bearingDeg).toBe(0);
+  });
 });
 
 describe('encoding photos', () => {
@@ -148,6 +175,36 @@ describe('encoding photos', () => {
     const { bytes } = await encodeTestPhoto(await createJpeg(GPS_TAGS));
 
     expect((await sharp(bytes).metadata()).exif).toBeUndefined();
+  });
+
+  test.each([
+    ['a comment', 0xfe],
+    ['content credentials', 0xeb],
+  ])('removes %s from a small photo', async (_, marker) => {
+    const jpeg = await createJpeg();
+    const segment = Buffer.from([0xff, marker, 0, 8, ...Buffer.from('secret')]);
+
+    const { bytes } = await encodeTestPhoto(
+      Buffer.concat([jpeg.subarray(0, 2), segment, jpeg.subarray(2)]),
+    );
+
+    expect(bytes.includes('secret')).toBe(false);
+  });
+
+  test('removes a second image, with its GPS tags, from the end of a small photo', async () => {
+    const content = Buffer.concat([await createJpeg(), await createJpeg(GPS_TAGS)]);
+
+    expect((await encodeTestPhoto(content)).bytes.includes('Exif')).toBe(false);
+  });
+
+  test('removes the metadata of a small PNG illustration', async () => {
+    const content = await createImage()
+      .withExif({ IFD0: { Artist: 'secret' } })
+      .png()
+      .toBuffer();
+    const { walk } = await readPhoto('a.png', content, 'a.png,,52.1,-2.34');
+
+    expect((await encodeArtwork(walk.photos[0].image)).bytes.includes('secret')).toBe(false);
   });
 
   test('keeps the bytes of a small JPEG without metadata', async () => {

@@ -146,6 +146,16 @@ test('a deleted walk leaves the catalogue', async () => {
   expect(listVersions(outputDirectory)).toEqual({ ridge: 1 });
 });
 
+test.each([
+  ['a lower version', formatYaml(1), 'lower than the published version 3'],
+  ['changed content', `${formatYaml(3)}\nnotice: Open again`, 'Set version to 4'],
+])('a withdrawn walk cannot return with %s', async (_, walkYaml, expectedText) => {
+  writeFiles(outputDirectory, { 'catalogue.json': '[]' });
+  writeFiles(source, { 'walks/valley/walk.yaml': walkYaml });
+
+  expect((await rebuild('valley')).errors).toEqual([expect.stringContaining(expectedText)]);
+});
+
 test('validation writes nothing', async () => {
   const newDirectory = join(outputDirectory, 'new');
 

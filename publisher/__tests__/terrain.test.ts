@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { convertToMercator } from '../geometry/projections';
+import { convertFromMercator, convertToMercator } from '../geometry/projections';
 import { traceContours } from '../map/contours';
 import { createTerrainTiles } from '../map/terrainTiles';
 import { readTerrain } from '../terrain/terrainFile';
@@ -135,6 +135,34 @@ describe('contours', () => {
     );
     expect(widths.length).toBeGreaterThan(0);
     expect(Math.max(...widths)).toBeLessThan(50);
+  });
+
+  test('lie where the terrain has their height', async () => {
+    const terrain = await readTestTerrain((column, row) => 100 + column + 2 * row);
+    const tile = findTile(14);
+
+    const errorsM = traceContours(terrain, tile, 4096).flatMap(({ heightM, lines }) =>
+      lines.flat().map(([x, y]) => {
+        const position = convertFromMercator(
+          (tile.x + x / 4096) / 2 ** 14,
+          (tile.y + y / 4096) / 2 ** 14,
+        );
+        return Math.abs(sampleHeight(terrain, position).heightM - heightM);
+      }),
+    );
+
+    expect(errorsM.length).toBeGreaterThan(0);
+    expect(Math.max(...errorsM)).toBeLessThan(0.1);
+  });
+
+  test('stop at cells without data', async () => {
+    const terrain = await readTestTerrain((column) =>
+      column < 38 ? 105 : column < 42 ? -9999 : 305,
+    );
+
+    const contours = traceContours(terrain, findTile(14), 4096);
+
+    expect(contours.map(({ heightM }) => heightM)).not.toContain(200);
   });
 
   test('are absent from level ground at a contour height', async () => {

@@ -11,7 +11,7 @@ import type { IssueLog } from '../IssueLog';
 import { readGlyphEntries } from '../map/glyphs';
 import type { MapFeature } from '../map/mapFeatures';
 import { createTerrainTiles } from '../map/terrainTiles';
-import { intersectsCoverage, type MapExtent } from '../map/tileCoverage';
+import { createCoverageFilter, type MapExtent } from '../map/tileCoverage';
 import { createVectorTiles } from '../map/vectorTiles';
 import type { RegionSource } from '../source/readRegion';
 import type { WalkSource } from '../source/readWalk';
@@ -46,10 +46,9 @@ function createWaypoints({ walkId, waypoints, photos }: WalkSource): Waypoint[] 
 }
 
 function selectHistoryFeatures({ walk, region, extent }: ArchiveSource): HistoryFeature[] {
+  const isCovered = createCoverageFilter(extent.vectorCoverage);
   return region.historyFeatures
-    .filter(({ geometry }) =>
-      intersectsCoverage(extent.vectorCoverage, HISTORY_ZOOM, calculateShapeBounds(geometry)),
-    )
+    .filter(({ geometry }) => isCovered(HISTORY_ZOOM, calculateShapeBounds(geometry)))
     .map((feature, index) => ({ id: `history-${index + 1}`, walkId: walk.walkId, ...feature }));
 }
 

@@ -25,11 +25,18 @@ const PHOTO_ENCODINGS = [
 ];
 const ARTWORK_QUALITY = 88;
 const EXTENSIONS: Record<string, string> = { jpeg: 'jpg', png: 'png', webp: 'webp' };
-/** The last bytes of a whole file. */
-const TRAILERS: Record<string, Buffer> = {
-  jpeg: Buffer.from('ffd9', 'hex'),
-  png: Buffer.from('49454e44ae426082', 'hex'),
+/**
+ * Matched against a file's bytes as Latin-1. sharp reports only some kinds of metadata, and none
+ * that follows the pixels. A chance match in the pixels costs only a re-encoding.
+ */
+const FORMAT_SYNTAX: Record<string, { metadataPattern: RegExp; trailer: string }> = {
+  // The APP1 to APP15 and COM segments.
+  jpeg: { metadataPattern: /\xff[\xe1-\xef\xfe]/, trailer: '\xff\xd9' },
+  png: { metadataPattern: /eXIf|tEXt|iTXt|zTXt|iCCP|caBX/, trailer: 'IEND\xae\x42\x60\x82' },
 };
+
+/** Walks share the region's illustrations, which are slow to encode. */
+const encodedArtwork = new WeakMap<ImageFile, EncodedImage>();
 
 /** Turns a decoding failure, such as a truncated file, into an error that names the file. */
 export async function decodeImage<Result>(
@@ -47,26 +54,26 @@ export async function decodeImage<Result>(
   }
 }
 
-function hasImageTrailer(bytes: Buffer, format: string): boolean {
-  const trailer = TRAILERS[format];
-  return bytes.subarray(-trailer.length).equals(trailer);
+/** False for a file that has metadata, is truncated, or has data after the image. */
+function isBareImage(bytes: Buffer, format: string): boolean {
+  const { metadataPattern, trailer } = FORMAT_SYNTAX[format];
+  const text = bytes.toString('latin1');
+  return !metadataPattern.test(text) && text.indexOf(trailer) === text.length - trailer.length;
 }
 
 /** Returns the file as it is if re-encoding would gain nothing, or else null. */
 async function readIfReady(image: ImageFile, formats: string[]): Promise<EncodedImage | null> {
-  const { format, width, height, space, exif, xmp, iptc, icc, comments } = image.metadata;
-  const isReady =
+  const { format, width, height, space } = image.metadata;
+  const isCandidate =
     formats.includes(format) &&
     space === 'srgb' &&
     Math.max(width, height) <= MAX_SIZE_PX &&
-    ![exif, xmp, iptc, icc, comments].some(Boolean) &&
     (await stat(image.path)).size <= MAX_UNCHANGED_BYTES;
-  if (!isReady) {
+  if (!isCandidate) {
     return null;
   }
   const bytes = await readFile(image.path);
-  // A file that is truncated, or has data after the image, goes to the decoder instead.
-  return hasImageTrailer(bytes, format)
+  return isBareImage(bytes, format)
     ? { bytes, extension: EXTENSIONS[format], widthPx: width, heightPx: height }
     : null;
 }
@@ -107,10 +114,12 @@ export async function encodePhoto(image: ImageFile): Promise<EncodedImage> {
 
 /** For illustrations and selfie overlays, which need sharp edges and transparency. */
 export async function encodeArtwork(image: ImageFile): Promise<EncodedImage> {
-  return (
+  const encoded =
+    encodedArtwork.get(image) ??
     (await readIfReady(image, ['jpeg', 'png'])) ??
-    encodeResized(image, MAX_SIZE_PX, (pipeline) =>
+    (await encodeResized(image, MAX_SIZE_PX, (pipeline) =>
       pipeline.webp({ quality: ARTWORK_QUALITY, smartSubsample: true }),
-    )
-  );
+    ));
+  encodedArtwork.set(image, encoded);
+  return encoded;
 }

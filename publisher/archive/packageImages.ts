@@ -33,10 +33,10 @@ export async function packageImages(
     images: ImageFile[],
     encode: (image: ImageFile) => Promise<EncodedImage>,
   ): Promise<ImageFields[] | null> => {
-    const results = await mapConcurrently(images, async (image) => ({
-      encoded: await log.captureErrors(() => encode(image)),
-    }));
-    const fields = results.flatMap(({ encoded }, index) => {
+    const results = await mapConcurrently(images, (image) =>
+      log.captureErrors(() => encode(image)),
+    );
+    const fields = results.flatMap((encoded, index) => {
       if (!encoded) {
         return [];
       }

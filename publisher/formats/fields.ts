@@ -18,6 +18,10 @@ export function normalizeName(name: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
+export function findFieldName(fieldNames: string[], name: string): string | undefined {
+  return fieldNames.find((fieldName) => normalizeName(fieldName) === normalizeName(name));
+}
+
 export const textField = z.string('must be text').trim().min(1, 'must not be blank').normalize();
 export const optionalTextField = textField.default('');
 
@@ -55,6 +59,7 @@ export const idListField = z
     (value) => (typeof value === 'string' ? value.split(/[\s,;]+/).filter(Boolean) : value),
     z.array(textField, 'must be a list of ids'),
   )
+  .transform((ids) => [...new Set(ids)])
   .default([]);
 
 export function locateField(record: SourceRecord, fieldName: string): SourceLocation {
@@ -62,11 +67,11 @@ export function locateField(record: SourceRecord, fieldName: string): SourceLoca
 }
 
 /** Returns the parsed fields, or logs one error for each invalid field and returns null. */
-export function parseRecord<Fields>(
-  schema: z.ZodType<Fields>,
+export function parseRecord<Schema extends z.ZodType>(
+  schema: Schema,
   record: SourceRecord,
   log: IssueLog,
-): Fields | null {
+): z.output<Schema> | null {
   const result = schema.safeParse(record.values);
   if (result.success) {
     return result.data;

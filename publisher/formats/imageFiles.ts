@@ -19,9 +19,13 @@ export interface ImageDirectory {
 const IMAGE_NAME_PATTERN = /^[^.].*\.(jpe?g|png|webp|avif|gif|tiff?|svg|hei[cf])$/i;
 const HEIC_NAME_PATTERN = /\.hei[cf]$/i;
 
+/** Sorts 9.jpg before 10.jpg, since the order of the names may be the walking order. */
+const FILE_NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
+
 export async function listImages(path: string): Promise<ImageDirectory> {
   const fileNames = existsSync(path) ? await readdir(path) : [];
-  return { path, fileNames: fileNames.filter((name) => IMAGE_NAME_PATTERN.test(name)).sort() };
+  const imageNames = fileNames.filter((name) => IMAGE_NAME_PATTERN.test(name));
+  return { path, fileNames: imageNames.sort(FILE_NAME_COLLATOR.compare) };
 }
 
 /** Windows and macOS ignore case, and macOS may store accents decomposed. */

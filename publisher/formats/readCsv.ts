@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 
 import { getErrorMessage, type IssueLog } from '../IssueLog';
-import { normalizeName, type SourceRecord } from './fields';
+import { findFieldName, normalizeName, type SourceRecord } from './fields';
 import { readUtf8 } from './readText';
 
 export interface CsvColumns {
@@ -56,9 +56,7 @@ function matchColumns(
   log: IssueLog,
 ): (string | undefined)[] {
   const knownNames = [...columns.required, ...columns.optional];
-  const fieldNames = header.map((cell) =>
-    knownNames.find((name) => normalizeName(name) === normalizeColumnName(cell)),
-  );
+  const fieldNames = header.map((cell) => findFieldName(knownNames, normalizeColumnName(cell)));
   fieldNames.forEach((fieldName, index) => {
     if (fieldName && fieldNames.indexOf(fieldName) < index) {
       log.addError(location, `Column "${header[index]}" appears twice. Delete one of the two.`);
@@ -81,12 +79,16 @@ export async function readCsv(
   columns: CsvColumns,
   log: IssueLog,
 ): Promise<SourceRecord[] | null> {
-  const text = existsSync(path) ? await readUtf8(path) : '';
+  if (!existsSync(path)) {
+    return [];
+  }
+  const text = await readUtf8(path);
   if (text === null) {
     log.addError({ path }, 'The file is not UTF-8. Open it and use Save As, "CSV UTF-8".');
     return null;
   }
   if (!text.trim()) {
+    log.addWarning({ path }, 'The file is empty. Export it again, or delete it.');
     return [];
   }
 

@@ -1,4 +1,5 @@
 import type { Feature, Geometry } from 'geojson';
+import type { z } from 'zod';
 
 import type { BoundingBox } from '@/utils/geodesy/types';
 
@@ -14,7 +15,7 @@ import {
   type Shape,
 } from '../geometry/shapes';
 import { getErrorMessage, type IssueLog, type SourceLocation } from '../IssueLog';
-import type { SourceRecord } from './fields';
+import { findFieldName, parseRecord, type SourceRecord } from './fields';
 import { streamGeoJson } from './streamGeoJson';
 
 export interface SourceFeature extends SourceRecord {
@@ -97,6 +98,20 @@ function convertProperties(properties: Feature['properties']): SourceRecord['val
     }
   }
   return values;
+}
+
+/** Shapefiles and databases change the case of attribute names, so any case matches. */
+export function parseProperties<Schema extends z.ZodObject>(
+  schema: Schema,
+  { values, location }: SourceFeature,
+  log: IssueLog,
+): z.output<Schema> | null {
+  const fieldNames = Object.keys(schema.shape);
+  const entries = Object.entries(values).map(([key, value]) => [
+    findFieldName(fieldNames, key) ?? key,
+    value,
+  ]);
+  return parseRecord(schema, { values: Object.fromEntries(entries), location }, log);
 }
 
 /** Calls `onFeature` for each shape in the file. */

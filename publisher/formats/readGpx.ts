@@ -14,6 +14,8 @@ export interface GpxPoint extends LatLon {
 }
 
 const MAX_SEGMENT_GAP_M = 200;
+/** A longer step is a false fix, such as 0, 0, and the map would be built all the way to it. */
+const MAX_STEP_M = 100_000;
 
 function findElements(parent: Document | Element, localName: string): Element[] {
   return [...parent.getElementsByTagNameNS('*', localName)];
@@ -64,6 +66,14 @@ export async function readGpx(path: string, log: IssueLog): Promise<GpxPoint[] |
     const point = { ...position, heightM: parseHeightM(element) };
     const previousPoint = points.at(-1);
     const stepM = previousPoint ? calculateDistanceM(previousPoint, point) : 0;
+    if (stepM > MAX_STEP_M) {
+      log.addError(
+        location,
+        `lat ${point.lat}, lon ${point.lon} is ${Math.round(stepM / 1000)} km from the previous ` +
+          'point. Delete the point or track that is not part of the walk.',
+      );
+      return null;
+    }
     if (element.parentNode !== previousSegment && stepM > MAX_SEGMENT_GAP_M) {
       log.addWarning(
         location,

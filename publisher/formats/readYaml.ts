@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { isMap, isNode, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 
 import type { IssueLog, SourceLocation } from '../IssueLog';
-import { locateField, normalizeName, type SourceRecord } from './fields';
+import { findFieldName, locateField, normalizeName, type SourceRecord } from './fields';
 import { readUtf8 } from './readText';
 
 export interface YamlRecord extends SourceRecord {
@@ -17,7 +17,7 @@ export function matchKeys(record: SourceRecord, fieldNames: string[], log: Issue
   const fieldLocations: Record<string, SourceLocation> = {};
   for (const [key, value] of Object.entries(record.values)) {
     const location = locateField(record, key);
-    const fieldName = fieldNames.find((name) => normalizeName(name) === normalizeName(key));
+    const fieldName = findFieldName(fieldNames, key);
     if (!fieldName) {
       log.addError(
         location,

@@ -1,13 +1,15 @@
-import { contours } from 'd3-contour';
+import maplibreContour from 'maplibre-contour';
 
 import { createTileRaster, sampleRaster, type TerrainModel } from '../terrain/terrainModel';
 import type { TileId } from './tileCoverage';
+
+type TileLine = [x: number, y: number][];
 
 export interface Contour {
   heightM: number;
   isIndex: boolean;
   /** In tile units. */
-  lines: [x: number, y: number][][];
+  lines: TileLine[];
 }
 
 const INTERVAL_M = 10;
@@ -19,32 +21,23 @@ const SAMPLES_PER_TILE = 80;
 /** Lines run past the tile's edge, so that they meet those of the next tile. */
 const BUFFER_SAMPLES = 2;
 const GRID_SIZE = SAMPLES_PER_TILE + 2 * BUFFER_SAMPLES;
-/** Shorter lines are specks on flat ground. */
-const MIN_POINT_COUNT = 8;
+/** Shorter rings are specks on flat ground. */
+const MIN_RING_POINT_COUNT = 8;
 /** Keeps level ground at exactly a contour's height from being traced as noise. */
 const THRESHOLD_OFFSET_M = 0.01;
 
-function listHeights(heightsM: number[], intervalM: number): number[] {
-  const [lowestM, highestM] = [Math.min(...heightsM), Math.max(...heightsM)];
-  const firstM = Math.max(1, Math.ceil(lowestM / intervalM)) * intervalM;
-  const count = Math.floor((highestM - firstM) / intervalM) + 1;
-  return Array.from({ length: count }, (_, index) => firstM + index * intervalM);
+/** `coordinates` alternates x and y. */
+function createLine(coordinates: number[], offset: number): TileLine {
+  const line: TileLine = [];
+  for (let index = 0; index < coordinates.length; index += 2) {
+    line.push([coordinates[index] + offset, coordinates[index + 1] + offset]);
+  }
+  return line;
 }
 
-/** d3-contour closes each ring along the grid's border, which is no part of the contour. */
-function splitRing(ring: number[][], hasData: Uint8Array): number[][][] {
-  const runs: number[][][] = [[]];
-  for (const point of ring) {
-    const [x, y] = point;
-    const isInterior = Math.min(x, y) >= 1 && Math.max(x, y) <= GRID_SIZE - 1;
-    if (isInterior && hasData[Math.floor(y) * GRID_SIZE + Math.floor(x)]) {
-      runs[runs.length - 1].push(point);
-    } else if (runs[runs.length - 1].length > 0) {
-      runs.push([]);
-    }
-  }
-  const isSpeck = runs.length === 1 && ring.length < MIN_POINT_COUNT;
-  return isSpeck ? [] : runs.filter((run) => run.length > 1);
+function isSpeck(line: TileLine): boolean {
+  const [[startX, startY], [endX, endY]] = [line[0], line[line.length - 1]];
+  return line.length < MIN_RING_POINT_COUNT && startX === endX && startY === endY;
 }
 
 export function traceContours(terrain: TerrainModel, tile: TileId, tileExtent: number): Contour[] {
@@ -53,22 +46,23 @@ export function traceContours(terrain: TerrainModel, tile: TileId, tileExtent: n
   }
   const raster = createTileRaster(tile, SAMPLES_PER_TILE, BUFFER_SAMPLES);
   const { heightsM, hasData } = sampleRaster(terrain, raster);
-  const convertToTileUnits = (value: number): number =>
-    Math.round(((value - BUFFER_SAMPLES) / SAMPLES_PER_TILE) * tileExtent);
+  const grid = new maplibreContour.HeightTile(GRID_SIZE, GRID_SIZE, (column, row) => {
+    const index = row * GRID_SIZE + column;
+    return hasData[index] ? heightsM[index] - THRESHOLD_OFFSET_M : NaN;
+  });
 
-  const generator = contours().size([GRID_SIZE, GRID_SIZE]);
-  const values = Array.from(heightsM);
-  return listHeights(values, tile.z < MIN_INTERMEDIATE_ZOOM ? INDEX_INTERVAL_M : INTERVAL_M)
-    .map((heightM) => ({
-      heightM,
-      isIndex: heightM % INDEX_INTERVAL_M === 0,
-      lines: generator
-        .contour(values, heightM + THRESHOLD_OFFSET_M)
-        .coordinates.flat()
-        .flatMap((ring) => splitRing(ring, hasData))
-        .map((run) =>
-          run.map(([x, y]): [number, number] => [convertToTileUnits(x), convertToTileUnits(y)]),
-        ),
+  // The grid holds its own buffer, so the isolines are measured from the centre of its first sample.
+  const unitsPerSample = tileExtent / SAMPLES_PER_TILE;
+  const originOffset = Math.round((0.5 - BUFFER_SAMPLES) * unitsPerSample);
+  const intervalM = tile.z < MIN_INTERMEDIATE_ZOOM ? INDEX_INTERVAL_M : INTERVAL_M;
+  const gridExtent = (GRID_SIZE - 1) * unitsPerSample;
+  return Object.entries(maplibreContour.generateIsolines(intervalM, grid, gridExtent, 0))
+    .map(([heightText, isolines]) => ({
+      heightM: Number(heightText),
+      isIndex: Number(heightText) % INDEX_INTERVAL_M === 0,
+      lines: isolines
+        .map((coordinates) => createLine(coordinates, originOffset))
+        .filter((line) => !isSpeck(line)),
     }))
-    .filter(({ lines }) => lines.length > 0);
+    .filter(({ heightM, lines }) => heightM > 0 && lines.length > 0);
 }

@@ -1,9 +1,15 @@
+import Flatbush from 'flatbush';
+
 import { calculateBoundingBox, expandBoundingBox } from '@/utils/geodesy/boundingBox';
 import { clamp } from '@/utils/geodesy/interpolate';
 import type { BoundingBox, LatLon } from '@/utils/geodesy/types';
 import { getRoutePointAt, type RouteIndex } from '@/utils/route/routeIndex';
 
-import { calculateTileWidthM, convertToMercator } from '../geometry/projections';
+import {
+  calculateTileWidthM,
+  convertFromMercator,
+  convertToMercator,
+} from '../geometry/projections';
 import { calculateLongestSideM } from '../geometry/shapes';
 
 export interface TileId {
@@ -108,18 +114,22 @@ export function calculateMapExtent(routePoints: LatLon[], routeIndex: RouteIndex
   };
 }
 
-/** True if `bounds` touches a tile at `zoom`. Higher zooms cover a subset of that area. */
-export function intersectsCoverage(
-  coverage: TileCoverage,
-  zoom: number,
-  [west, south, east, north]: BoundingBox,
-): boolean {
-  const z = Math.max(zoom, coverage.minZoom);
-  const [left, top] = convertToMercator({ lat: north, lon: west }).map((v) =>
-    Math.floor(v * 2 ** z),
-  );
-  const [right, bottom] = convertToMercator({ lat: south, lon: east }).map((v) => v * 2 ** z);
-  return coverage.tilesByZoom[z].some(
-    ({ x, y }) => x >= left && x <= right && y >= top && y <= bottom,
-  );
+function indexTileBounds(tiles: TileId[]): Flatbush {
+  const tree = new Flatbush(tiles.length);
+  for (const { z, x, y } of tiles) {
+    const northWest = convertFromMercator(x / 2 ** z, y / 2 ** z);
+    const southEast = convertFromMercator((x + 1) / 2 ** z, (y + 1) / 2 ** z);
+    tree.add(northWest.lon, southEast.lat, southEast.lon, northWest.lat);
+  }
+  tree.finish();
+  return tree;
+}
+
+/** The filter is true if `bounds` touches a tile at `zoom`. Higher zooms cover a subset of that area. */
+export function createCoverageFilter({
+  minZoom,
+  tilesByZoom,
+}: TileCoverage): (zoom: number, bounds: BoundingBox) => boolean {
+  const trees = tilesByZoom.slice(minZoom).map(indexTileBounds);
+  return (zoom, bounds) => trees[Math.max(0, zoom - minZoom)].search(...bounds).length > 0;
 }

@@ -89,7 +89,9 @@ export function createVectorTiles(
   terrain: TerrainModel | null,
   coverage: TileCoverage,
 ): Record<string, Uint8Array> {
-  const features = [...basemapFeatures].sort((a, b) => getDrawOrder(a) - getDrawOrder(b));
+  const features = [...basemapFeatures].sort(
+    (first, second) => getDrawOrder(first) - getDrawOrder(second),
+  );
   const index = new GeoJSONVT(
     {
       type: 'FeatureCollection',

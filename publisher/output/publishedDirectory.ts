@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { z } from 'zod';
@@ -70,22 +70,33 @@ export async function readPublishedState(
   return { directory, walks: walks ?? [], buildCache: buildCache ?? {} };
 }
 
-async function readArchive(
-  directory: string,
-  walkId: string,
-  version: number,
-): Promise<Buffer | null> {
-  const path = join(directory, formatArchiveName(walkId, version));
-  return existsSync(path) ? readFile(path) : null;
-}
-
 /** Returns null if the archive is missing or is not the one that the catalogue lists. */
 export async function summarizePublishedArchive(
   { directory }: PublishedState,
   { walkId, version, packageMd5 }: PublishedWalk,
 ): Promise<ArchiveSummary | null> {
-  const archive = await readArchive(directory, walkId, version);
+  const path = join(directory, formatArchiveName(walkId, version));
+  const archive = existsSync(path) ? await readFile(path) : null;
   return archive && calculateMd5(archive) === packageMd5 ? summarizeArchive(archive) : null;
+}
+
+/** A walk that left the catalogue may still be on phones, and its archives are the record of it. */
+async function findLatestRelease(
+  { directory, walks }: PublishedState,
+  walkId: string,
+): Promise<PublishedWalk | undefined> {
+  const listedWalk = walks.find((walk) => walk.walkId === walkId);
+  const archivePattern = new RegExp(`^${walkId}-v(\\d+)\\.zip$`);
+  const fileNames = existsSync(directory) ? await readdir(directory) : [];
+  const version = Math.max(
+    0,
+    ...fileNames.map((fileName) => Number(archivePattern.exec(fileName)?.[1] ?? 0)),
+  );
+  if (version <= (listedWalk?.version ?? 0)) {
+    return listedWalk;
+  }
+  const archive = await readFile(join(directory, formatArchiveName(walkId, version)));
+  return { walkId, version, packageMd5: calculateMd5(archive) };
 }
 
 /** Phones update only for a higher version, so a version must never name two different packages. */
@@ -94,26 +105,20 @@ export async function assertVersionIsPublishable(
   { walkId, settings: { version }, versionLocation }: WalkSource,
   packageMd5: string,
 ): Promise<void> {
-  const published = state.walks.find((walk) => walk.walkId === walkId);
-  if (published && version < published.version) {
+  const release = await findLatestRelease(state, walkId);
+  if (release && version < release.version) {
     throw new SourceError(
       versionLocation,
-      `version ${version} is lower than the published version ${published.version}. ` +
-        `Set version to ${published.version + 1}.`,
+      `version ${version} is lower than the published version ${release.version}. ` +
+        `Set version to ${release.version + 1}.`,
     );
   }
-  // A walk that left the catalogue may still be on phones, and its archive is the record of it.
-  const unlistedArchive =
-    published?.version === version ? null : await readArchive(state.directory, walkId, version);
-  const previousMd5 =
-    published?.version === version
-      ? published.packageMd5
-      : unlistedArchive && calculateMd5(unlistedArchive);
-  if (previousMd5 && previousMd5 !== packageMd5) {
+  if (release?.version === version && release.packageMd5 !== packageMd5) {
     throw new SourceError(
       versionLocation,
       `The walk has changed since version ${version} was published. ` +
-        `Set version to ${version + 1}, or phones will never update.`,
+        `Set version to ${version + 1}, or phones will never update. ` +
+        'If the output directory is only a draft, delete it instead.',
     );
   }
 }

@@ -1,12 +1,14 @@
 import { calculateTurnDeg } from '@/utils/geodesy/bearing';
+import { calculateBearingDeg, calculateDistanceM } from '@/utils/geodesy/distance';
 import type { LatLon } from '@/utils/geodesy/types';
-import type { RouteIndex, RouteMatch } from '@/utils/route/routeIndex';
+import { getRoutePointAt, type RouteIndex, type RouteMatch } from '@/utils/route/routeIndex';
 
 import { findNearestPasses } from './routeProximity';
 
 export interface PhotoPose extends LatLon {
-  /** The direction to walk or, failing that, of the camera. */
+  /** The direction to walk. */
   bearingDeg: number | null;
+  cameraBearingDeg: number | null;
 }
 
 interface Assignment {
@@ -15,16 +17,38 @@ interface Assignment {
   previous: Assignment | null;
 }
 
-const OPPOSITE_DIRECTION_COST_M = 40;
+/** Far enough to see past a bend or GPS jitter at the photo itself. */
+const BEARING_LOOKAHEAD_M = 25;
+/** A camera usually faces the way of the walk, but may look back. */
+const OPPOSITE_CAMERA_COST_M = 40;
 /** Breaks ties in favour of the earlier pass. */
 const COST_PER_METRE_ALONG = 0.0001;
 
-function calculateMatchCostM({ bearingDeg }: PhotoPose, match: RouteMatch): number {
-  const isOpposite =
-    bearingDeg !== null && Math.abs(calculateTurnDeg(bearingDeg, match.bearingDeg)) > 90;
+export function calculateOnwardBearingDeg(routeIndex: RouteIndex, match: RouteMatch): number {
+  const pointAhead = getRoutePointAt(routeIndex, match.distanceAlongM + BEARING_LOOKAHEAD_M);
+  // Just before the finish or the tip of a spur, the point ahead is too near to give a direction.
+  return calculateDistanceM(match, pointAhead) < BEARING_LOOKAHEAD_M / 2
+    ? match.bearingDeg
+    : calculateBearingDeg(match, pointAhead);
+}
+
+function isOppositeBearing(bearingDeg: number | null, routeBearingDeg: number): boolean {
+  return bearingDeg !== null && Math.abs(calculateTurnDeg(bearingDeg, routeBearingDeg)) > 90;
+}
+
+/** A stated direction to walk rules out the passes that go the other way, unless all of them do. */
+function listCandidatePasses(pose: PhotoPose, routeIndex: RouteIndex): RouteMatch[] {
+  const passes = findNearestPasses(routeIndex, pose);
+  const alignedPasses = passes.filter(
+    (pass) => !isOppositeBearing(pose.bearingDeg, calculateOnwardBearingDeg(routeIndex, pass)),
+  );
+  return alignedPasses.length > 0 ? alignedPasses : passes;
+}
+
+function calculateMatchCostM({ cameraBearingDeg }: PhotoPose, match: RouteMatch): number {
   return (
     match.offsetM +
-    (isOpposite ? OPPOSITE_DIRECTION_COST_M : 0) +
+    (isOppositeBearing(cameraBearingDeg, match.bearingDeg) ? OPPOSITE_CAMERA_COST_M : 0) +
     match.distanceAlongM * COST_PER_METRE_ALONG
   );
 }
@@ -41,7 +65,7 @@ export function matchPhotosToRoute(poses: PhotoPose[], routeIndex: RouteIndex): 
   let candidates: (Assignment | null)[] = [null];
   for (const pose of poses) {
     const previousCandidates = candidates;
-    candidates = findNearestPasses(routeIndex, pose).map((match) =>
+    candidates = listCandidatePasses(pose, routeIndex).map((match) =>
       findCheapest(
         previousCandidates.map((previous) => {
           const backtrackM = Math.max(

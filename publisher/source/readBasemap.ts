@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import { readGeoJson, type SourceFeature } from '../formats/readGeoJson';
 import type { IssueLog, SourceLocation } from '../IssueLog';
 import { createMapFeatures, type MapFeature } from '../map/mapFeatures';
-import { intersectsCoverage, type TileCoverage } from '../map/tileCoverage';
+import { createCoverageFilter, type TileCoverage } from '../map/tileCoverage';
 
 const FILE_NAMES = ['basemap.geojson', 'basemap.geojsonseq'].flatMap((name) => [
   name,
@@ -29,10 +29,11 @@ export async function readBasemap(
   if (!path) {
     return featureLists;
   }
+  const coverageFilters = coverages.map(createCoverageFilter);
   const addFeature = ({ shape, values }: SourceFeature): void => {
     for (const feature of createMapFeatures(shape, values)) {
-      coverages.forEach((coverage, index) => {
-        if (intersectsCoverage(coverage, feature.minZoom, feature.bounds)) {
+      coverageFilters.forEach((isCovered, index) => {
+        if (isCovered(feature.minZoom, feature.bounds)) {
           featureLists[index].push(feature);
         }
       });

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { z } from 'zod';
 
-import { parseRecord, textField } from '../formats/fields';
-import { readGeoJson } from '../formats/readGeoJson';
+import { textField } from '../formats/fields';
+import { parseProperties, readGeoJson } from '../formats/readGeoJson';
 import { isArea, listPolygons, type Path } from '../geometry/shapes';
 import type { IssueLog } from '../IssueLog';
 import type { IdTable } from './idTable';
@@ -30,7 +30,7 @@ export async function readGeology(
   }
   const reportedIds = new Set<string>();
   await readGeoJson(path, log, (feature) => {
-    const rockUnitId = parseRecord(propertiesSchema, feature, log)?.rockUnitId;
+    const rockUnitId = parseProperties(propertiesSchema, feature, log)?.rockUnitId;
     if (!rockUnitId) {
       return;
     }

@@ -5,8 +5,8 @@ import { z } from 'zod';
 
 import { HISTORY_KINDS, type HistoryFeature } from '@/utils/walkPackage/contentSchemas';
 
-import { createChoiceField, optionalTextField, parseRecord, textField } from '../formats/fields';
-import { readGeoJson } from '../formats/readGeoJson';
+import { createChoiceField, optionalTextField, textField } from '../formats/fields';
+import { parseProperties, readGeoJson } from '../formats/readGeoJson';
 import type { IssueLog } from '../IssueLog';
 
 export type SourceHistoryFeature = Omit<HistoryFeature, 'id' | 'walkId'>;
@@ -30,7 +30,7 @@ export async function readHistory(
   const features: SourceHistoryFeature[] = [];
   if (existsSync(path)) {
     await readGeoJson(path, log, (feature) => {
-      const properties = parseRecord(propertiesSchema, feature, log);
+      const properties = parseProperties(propertiesSchema, feature, log);
       if (properties) {
         features.push({ ...properties, geometry: feature.shape });
       }

@@ -3,9 +3,8 @@ import { dirname, join } from 'node:path';
 
 import { z } from 'zod';
 
-import { calculateBearingDeg } from '@/utils/geodesy/distance';
 import type { LatLon } from '@/utils/geodesy/types';
-import { getRoutePointAt, type RouteIndex, type RouteMatch } from '@/utils/route/routeIndex';
+import type { RouteIndex } from '@/utils/route/routeIndex';
 import type { Photo } from '@/utils/walkPackage/contentSchemas';
 
 import {
@@ -24,9 +23,9 @@ import {
 import { hasPositionFields, POSITION_FIELD_NAMES } from '../formats/positionFields';
 import { readCsv } from '../formats/readCsv';
 import { readCameraPose } from '../formats/readExif';
-import type { IssueLog } from '../IssueLog';
-import { matchPhotosToRoute } from './matchPhotos';
-import { checkRouteProximity, parsePositionNearRoute } from './routeProximity';
+import type { IssueLog, SourceLocation } from '../IssueLog';
+import { calculateOnwardBearingDeg, matchPhotosToRoute, type PhotoPose } from './matchPhotos';
+import { describeExcessOffset, parsePositionNearRoute } from './routeProximity';
 
 export interface SourcePhoto extends Pick<
   Photo,
@@ -42,15 +41,10 @@ export interface PhotoList {
   unlistedPaths: string[];
 }
 
-interface PhotoRow extends LatLon {
+interface PhotoRow extends PhotoPose {
   image: ImageFile;
   caption: string;
-  bearingDeg: number | null;
-  cameraBearingDeg: number | null;
 }
-
-/** Far enough to see past a bend or GPS jitter at the photo itself. */
-const BEARING_LOOKAHEAD_M = 25;
 
 const COLUMNS = {
   required: ['file', 'caption'],
@@ -62,6 +56,28 @@ const rowSchema = z.object({
   bearingDeg: createNumberField(0, 360).optional(),
   cameraBearingDeg: createNumberField(0, 360).optional(),
 });
+
+/** Returns `position` if it is usable, or null after logging an error. */
+function checkCameraPosition(
+  position: LatLon | null,
+  fileName: string,
+  routeIndex: RouteIndex | null,
+  location: SourceLocation,
+  log: IssueLog,
+): LatLon | null {
+  const advice = 'Enter its lat and lon, or gridRef, in photos.csv.';
+  if (!position) {
+    log.addError(location, `"${fileName}" has no GPS position. ${advice}`);
+    return null;
+  }
+  const offsetText = describeExcessOffset(position, routeIndex);
+  if (offsetText) {
+    const subject = `The GPS position of "${fileName}" (${position.lat}, ${position.lon})`;
+    log.addError(location, `${subject} ${offsetText}. ${advice}`);
+    return null;
+  }
+  return position;
+}
 
 async function parsePhotoRow(
   record: SourceRecord,
@@ -79,16 +95,9 @@ async function parsePhotoRow(
   }
 
   const camera = await readCameraPose(image);
-  if (!hasOwnPosition && !camera.position) {
-    log.addError(
-      location,
-      `"${row.file}" has no GPS position. Enter its lat and lon, or gridRef, in photos.csv.`,
-    );
-  } else if (!hasOwnPosition && camera.position) {
-    const positionText = `The GPS position of "${row.file}" (${camera.position.lat}, ${camera.position.lon})`;
-    checkRouteProximity(camera.position, routeIndex, positionText, location, log);
-  }
-  const position = hasOwnPosition ? ownPosition : camera.position;
+  const position = hasOwnPosition
+    ? ownPosition
+    : checkCameraPosition(camera.position, row.file, routeIndex, location, log);
   return (
     position && {
       ...position,
@@ -100,16 +109,8 @@ async function parsePhotoRow(
   );
 }
 
-function calculateOnwardBearingDeg(routeIndex: RouteIndex, match: RouteMatch): number {
-  const aheadM = match.distanceAlongM + BEARING_LOOKAHEAD_M;
-  return aheadM < routeIndex.lengthM
-    ? calculateBearingDeg(match, getRoutePointAt(routeIndex, aheadM))
-    : match.bearingDeg;
-}
-
 function orderPhotos(rows: PhotoRow[], routeIndex: RouteIndex): SourcePhoto[] {
-  const poses = rows.map((row) => ({ ...row, bearingDeg: row.bearingDeg ?? row.cameraBearingDeg }));
-  return matchPhotosToRoute(poses, routeIndex)
+  return matchPhotosToRoute(rows, routeIndex)
     .map((match, index) => {
       const row = rows[index];
       const bearingDeg = row.bearingDeg ?? calculateOnwardBearingDeg(routeIndex, match);

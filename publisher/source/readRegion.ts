@@ -8,6 +8,7 @@ import { readYaml } from '../formats/readYaml';
 import type { IssueLog } from '../IssueLog';
 import { checkTerrain } from '../terrain/terrainFile';
 import type { IdTable } from './idTable';
+import { warnAboutMisnamedFiles } from './misnamedFiles';
 import { findBasemapPath } from './readBasemap';
 import { type Outcrop, readGeology } from './readGeology';
 import { readHistory, type SourceHistoryFeature } from './readHistory';
@@ -27,6 +28,14 @@ export interface RegionSource {
   basemapPath: string | null;
 }
 
+const OPTIONAL_FILE_NAMES = [
+  'terrain.tif',
+  'geology.geojson',
+  'rock-units.csv',
+  'history.geojson',
+  'illustrations.csv',
+];
+
 const settingsSchema = z.object({
   reportEmail: textField.pipe(z.email('must be one email address')),
   credits: z
@@ -43,6 +52,7 @@ export async function readRegion(sourceDirectory: string, log: IssueLog): Promis
   const path = join(sourceDirectory, 'region.yaml');
   const record = await readYaml(path, Object.keys(settingsSchema.shape), log);
   const settings = record && parseRecord(settingsSchema, record, log);
+  await warnAboutMisnamedFiles(sourceDirectory, OPTIONAL_FILE_NAMES, log);
   const illustrations = await readIllustrations(sourceDirectory, log);
   const rockUnits = await readRockUnits(sourceDirectory, illustrations, log);
   return {

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { IssueLog } from '../IssueLog';
@@ -18,10 +18,10 @@ export async function readSource(
   selectedWalkId: string | undefined,
   log: IssueLog,
 ): Promise<Source | null> {
-  if (!existsSync(sourceDirectory)) {
+  if (!statSync(sourceDirectory, { throwIfNoEntry: false })?.isDirectory()) {
     log.addError(
       { path: sourceDirectory },
-      `The source directory "${sourceDirectory}" does not exist.`,
+      `"${sourceDirectory}" is not a directory. Pass the one that holds region.yaml.`,
     );
     return null;
   }

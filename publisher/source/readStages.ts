@@ -17,12 +17,16 @@ export interface SourceStage {
 const MIN_STAGE_LENGTH_M = 100;
 const MAX_FINISH_GAP_M = 500;
 
-const mappingField = (message: string): z.ZodType<Record<string, unknown>> =>
-  z.record(z.string(), z.unknown(), message);
+function createMappingField(message: string): z.ZodType<Record<string, unknown>> {
+  return z.record(z.string(), z.unknown(), message);
+}
 
 const stageListSchema = z.object({
   stages: z
-    .array(mappingField('must be a list whose items have a title and an end'), 'must be a list')
+    .array(
+      createMappingField('must be a list whose items have a title and an end'),
+      'must be a list',
+    )
     .default([]),
 });
 const stageSchema = z.object({
@@ -30,7 +34,7 @@ const stageSchema = z.object({
   end: z
     .preprocess(
       (value) => (typeof value === 'string' ? { gridRef: value } : value),
-      mappingField('must be a grid reference, or have lat and lon'),
+      createMappingField('must be a grid reference, or have lat and lon'),
     )
     .optional(),
 });

@@ -27,6 +27,7 @@ import {
 import { type GpxPoint, readGpx } from '../formats/readGpx';
 import { readYaml } from '../formats/readYaml';
 import type { IssueLog, SourceLocation } from '../IssueLog';
+import { warnAboutMisnamedFiles } from './misnamedFiles';
 import { checkIllustrationIds } from './readIllustrations';
 import { type PhotoList, readPhotos, type SourcePhoto } from './readPhotos';
 import type { RegionSource } from './readRegion';
@@ -50,6 +51,7 @@ export interface WalkSource {
 
 const RECOMMENDED_PHOTO_COUNT = 101;
 const MIN_ROUTE_LENGTH_M = 50;
+const OPTIONAL_FILE_NAMES = ['photos.csv', 'waypoints.csv', 'selfie-spots.csv'];
 
 const settingsSchema = z.object({
   title: textField,
@@ -152,6 +154,8 @@ export async function readWalk(
       `The directory name "${walkId}" is the walk's id. Use up to 64 lower-case letters, digits and hyphens.`,
     );
   }
+
+  await warnAboutMisnamedFiles(directory, OPTIONAL_FILE_NAMES, log);
 
   const record = await readYaml(join(directory, 'walk.yaml'), FIELD_NAMES, log);
   const settings = record && parseRecord(settingsSchema, record, log);

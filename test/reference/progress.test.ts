@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { gpx } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
-
+import { readGpx } from '@/publisher/formats/readGpx';
+import { IssueLog } from '@/publisher/IssueLog';
 import {
   addDrift,
   calculateLargestJumpM,
@@ -15,15 +13,20 @@ import { getWalkSpatialIndex } from '@/utils/position/walkSpatialIndex';
 
 const SEEDS = Array.from({ length: 10 }, (_, index) => index + 1);
 
-const gpxPath = join(process.env.REFERENCE_DIRECTORY, 'source/walks/british-camp/route.gpx');
-const [track] = gpx(
-  new DOMParser().parseFromString(readFileSync(gpxPath, 'utf8'), 'text/xml'),
-).features;
-const walk = createWalk(track.geometry.coordinates.map(([lon, lat]) => ({ lat, lon })));
-const { lengthM } = getWalkSpatialIndex(walk).routeIndex;
+let walk, lengthM;
+
+beforeAll(async () => {
+  const walkDirectory = join(process.env.REFERENCE_DIRECTORY, 'source/walks/british-camp');
+  walk = createWalk(await readGpx(join(walkDirectory, 'route.gpx'), new IssueLog(walkDirectory)));
+  lengthM = getWalkSpatialIndex(walk).routeIndex.lengthM;
+});
 
 describe.each(SEEDS)('British Camp with drifting error, seed %i', (seed) => {
-  const positions = replayFixes(walk, addDrift(createRouteFixes(walk, 0, lengthM), seed));
+  let positions;
+
+  beforeAll(() => {
+    positions = replayFixes(walk, addDrift(createRouteFixes(walk, 0, lengthM), seed));
+  });
 
   it('raises no off-route alert', () => {
     expect(positions.filter(({ offRoute }) => offRoute !== null)).toEqual([]);
