@@ -21,6 +21,7 @@ const ES_MODULE_PACKAGES = [
   'geojson-vt',
   'internmap',
   'kdbush',
+  'maplibre-contour',
   'pbf',
   'polylabel',
   'quick-lru',

@@ -14,6 +14,13 @@ export function RockKey({ rocks }: { rocks: RockSummary[] }): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRocks = isExpanded ? rocks : rocks.slice(0, COLLAPSED_ROCK_COUNT);
+
+  /** Survey maps give one name to units that differ only in lithology. */
+  function getLabel({ id, name, lithology }: RockSummary): string {
+    const isNameShared = rocks.some((other) => other.name === name && other.id !== id);
+    return isNameShared ? t('profile.nameWithLithology', { name, lithology }) : name;
+  }
+
   return (
     <View>
       <View style={styles.entries}>
@@ -21,7 +28,7 @@ export function RockKey({ rocks }: { rocks: RockSummary[] }): ReactElement {
           <View key={rock.id} style={styles.entry}>
             <View style={[styles.swatch, { backgroundColor: rock.colorHex }]} />
             <AppText variant="caption" color="secondaryText" style={styles.name}>
-              {rock.name}
+              {getLabel(rock)}
             </AppText>
           </View>
         ))}

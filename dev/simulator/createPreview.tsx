@@ -5,11 +5,11 @@ import { openBrowserFileStore, STORED_FILE_PREFIX } from '@/dev/standIns/browser
 import { createBrowserCatalogueApi, createBrowserDownloader } from '@/dev/standIns/browserNetwork';
 import { createBrowserPhotoPicker } from '@/dev/standIns/browserPhotoPicker';
 import { createBrowserSelfieCamera } from '@/dev/standIns/browserSelfieCamera';
+import { openBrowserSqlDatabase } from '@/dev/standIns/browserSqlDatabase';
 import { BrowserMapRenderer } from '@/dev/standIns/map/BrowserMapRenderer';
 import { createSimulatedAdapters } from '@/dev/standIns/simulatedAdapters';
 import type { AppServices } from '@/services/AppServices';
 import { createAppServices } from '@/services/createAppServices';
-import { openSqlDatabase } from '@/services/device/sqlDatabase';
 import type { MapRenderer } from '@/services/MapRenderer';
 import { GLYPH_TEMPLATE } from '@/utils/walkPackage/packageLayout';
 
@@ -56,7 +56,7 @@ export async function createPreview(
     fileStore,
     keyValueStore: AsyncStorage,
     MapRenderer: createWalkReportingRenderer(walker),
-    openSqlDatabase,
+    openSqlDatabase: () => openBrowserSqlDatabase(device),
     packageDownloader: createBrowserDownloader(device, fileStore),
     photoPicker: createBrowserPhotoPicker(device),
     selfieCamera: createBrowserSelfieCamera(device),

@@ -27,6 +27,7 @@ export interface DeviceState extends LocationAccess {
   /** Added to the version of every published walk. */
   versionIncrement: number;
   freeBytes: number;
+  databaseFault: 'none' | 'writes' | 'reads';
   /** The user's answers to the system prompts. */
   allowsLocation: boolean;
   allowsBackgroundLocation: boolean;
@@ -53,6 +54,7 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
     downloadBehaviour: 'normal',
     versionIncrement: 0,
     freeBytes: DEFAULT_FREE_BYTES,
+    databaseFault: 'none',
     permission: 'granted',
     isPrecise: true,
     isBackgroundGranted: true,

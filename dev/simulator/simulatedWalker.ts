@@ -15,6 +15,8 @@ import type { PackageData } from '@/utils/walkPackage/packageSchema';
 
 const WALKING_SPEED_M_PER_S = 1.3;
 const FIX_INTERVAL_MS = 1000;
+const FAST_FIX_INTERVAL_MS = 100;
+const MAX_STEP_M = 30;
 const APPROXIMATE_ACCURACY_M = 2000;
 
 interface ReplayedWalk extends Pick<PackageData, 'manifest' | 'rockProfile' | 'selfieSpots'> {
@@ -100,13 +102,18 @@ export function startSimulatedWalker(locationSource: SimulatedLocationSource): S
     });
   }
 
-  function takeStep(): void {
+  /** The step follows the elapsed time, so that a slow browser does not slow the replay. */
+  function takeStep(previousStepAtMs: number): void {
     const { walk, distanceAlongM, speed } = store.getState();
-    const stepM = speed > 0 ? WALKING_SPEED_M_PER_S : 0;
+    const nowMs = performance.now();
+    const stepM = Math.min(
+      MAX_STEP_M,
+      (speed * WALKING_SPEED_M_PER_S * (nowMs - previousStepAtMs)) / 1000,
+    );
     store.setState({
       distanceAlongM: Math.min(distanceAlongM + stepM, walk?.routeIndex.lengthM ?? 0),
     });
-    setTimeout(takeStep, FIX_INTERVAL_MS / Math.max(1, speed));
+    setTimeout(() => takeStep(nowMs), speed > 1 ? FAST_FIX_INTERVAL_MS : FIX_INTERVAL_MS);
   }
 
   function jumpAlongRoute(distanceAlongM: number): void {
@@ -114,7 +121,7 @@ export function startSimulatedWalker(locationSource: SimulatedLocationSource): S
   }
 
   store.subscribe(emitFix);
-  takeStep();
+  takeStep(performance.now());
 
   return {
     ...store,

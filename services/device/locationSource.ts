@@ -9,7 +9,6 @@ import { convertToFix } from './locationFix';
 /** The operating system stores this name with the running task, so it must never change. */
 const TASK_NAME = 'trilobite-way-recording';
 
-/** A watch can start with the system's cached reading, which may come from anywhere. */
 const MAX_FIRST_READING_AGE_MS = 10_000;
 
 const UPDATE_OPTIONS: Location.LocationOptions = {
@@ -19,6 +18,16 @@ const UPDATE_OPTIONS: Location.LocationOptions = {
   timeInterval: 1000,
   mayShowUserSettingsDialog: false,
 };
+
+/**
+ * Updates can start with the system's cached reading, which may come from anywhere. Only the
+ * first delivery is checked, because the GPS clock and the device clock can differ.
+ */
+function isOld({ timestamp }: Location.LocationObject): boolean {
+  return Date.now() - timestamp > MAX_FIRST_READING_AGE_MS;
+}
+
+let isTaskAwaitingFirstBatch = false;
 
 export const locationSource: LocationSource = {
   async getAccess() {
@@ -47,9 +56,7 @@ export const locationSource: LocationSource = {
     const subscription = Location.watchPositionAsync(
       UPDATE_OPTIONS,
       (location) => {
-        // Later readings are not compared, because the GPS clock and the device clock can differ.
-        const isCached =
-          isFirstReading && Date.now() - location.timestamp > MAX_FIRST_READING_AGE_MS;
+        const isCached = isFirstReading && isOld(location);
         isFirstReading = false;
         const fix = convertToFix(location);
         if (isActive && fix && !isCached) onFix(fix);
@@ -66,12 +73,18 @@ export const locationSource: LocationSource = {
   defineBackgroundTask(onFixes) {
     defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
       // An event with an error has no locations, and the task keeps running.
-      const fixes = (data?.locations ?? []).map(convertToFix).filter((fix) => fix !== null);
+      if (!data?.locations) return;
+      const locations = data.locations.filter(
+        (location) => !(isTaskAwaitingFirstBatch && isOld(location)),
+      );
+      isTaskAwaitingFirstBatch = false;
+      const fixes = locations.map(convertToFix).filter((fix) => fix !== null);
       if (fixes.length > 0) await onFixes(fixes);
     });
   },
-  startBackgroundTask: ({ title, body }) =>
-    Location.startLocationUpdatesAsync(TASK_NAME, {
+  startBackgroundTask({ title, body }) {
+    isTaskAwaitingFirstBatch = true;
+    return Location.startLocationUpdatesAsync(TASK_NAME, {
       ...UPDATE_OPTIONS,
       activityType: Location.ActivityType.Fitness,
       // iOS would otherwise stop the updates at the first rest, and not restart them.
@@ -82,7 +95,8 @@ export const locationSource: LocationSource = {
         notificationBody: body,
         notificationColor: LIGHT_COLORS.accent,
       },
-    }),
+    });
+  },
   async stopBackgroundTask() {
     if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
       await Location.stopLocationUpdatesAsync(TASK_NAME);

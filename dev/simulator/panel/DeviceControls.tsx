@@ -70,6 +70,16 @@ export function DeviceControls({ device }: { device: SimulatedDevice }): ReactEl
           ]}
           onChange={(freeBytes) => device.setState({ freeBytes })}
         />
+        <Choice
+          label="Database"
+          value={state.databaseFault}
+          options={[
+            ['none', 'Works'],
+            ['writes', 'Writes fail'],
+            ['reads', 'Reads fail'],
+          ]}
+          onChange={(databaseFault) => device.setState({ databaseFault })}
+        />
         <div className="control">
           <span>Catalogue</span>
           <div className="options">

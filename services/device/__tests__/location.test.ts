@@ -124,6 +124,14 @@ describe('the background task', () => {
     ).not.toHaveBeenCalled();
   });
 
+  test('skips an old reading in its first batch only', async () => {
+    jest.useFakeTimers({ now: createLocation().timestamp + 60_000 });
+    const event = { data: { locations: [createLocation()] } };
+    await locationSource.startBackgroundTask({ title: 'Recording', body: 'Beacon Ridge' });
+    expect(await runTask(event)).not.toHaveBeenCalled();
+    expect(await runTask(event)).toHaveBeenCalled();
+  });
+
   test('runs as a foreground service and never pauses by itself', async () => {
     await locationSource.startBackgroundTask({ title: 'Recording', body: 'Beacon Ridge' });
     expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
