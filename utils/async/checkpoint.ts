@@ -1,8 +1,8 @@
 /** Leaves room for one long step after the last check, within a 50 ms pause of the UI. */
 const TIME_SLICE_MS = 16;
 
-/** Awaited between the steps of a long task. */
-export type Checkpoint = () => Promise<void>;
+/** Awaited between the steps of a long task. Pass a shorter `timeSliceMs` before a slow step. */
+export type Checkpoint = (timeSliceMs?: number) => Promise<void>;
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {
@@ -15,8 +15,8 @@ export function throwIfAborted(signal: AbortSignal): void {
  */
 export function createCheckpoint(signal: AbortSignal): Checkpoint {
   let sliceStartMs = Date.now();
-  return async () => {
-    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
+  return async (timeSliceMs = TIME_SLICE_MS) => {
+    if (Date.now() - sliceStartMs >= timeSliceMs) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartMs = Date.now();
     }

@@ -8,6 +8,9 @@ import { InvalidPackageError } from './InvalidPackageError';
 import { COVER_FILE, DATA_FILES } from './packageLayout';
 import { packageDataSchema, type Manifest, type PackageData } from './packageSchema';
 
+/** `JSON.parse` cannot be interrupted, so it starts on a fresh time slice. */
+const TIME_SLICE_BEFORE_PARSE_MS = 1;
+
 interface ValidationOptions {
   directory: string;
   /** The files that were unpacked into `directory`. */
@@ -62,8 +65,8 @@ export async function validatePackage(
 
   const values: Partial<Record<keyof PackageData, unknown>> = {};
   for (const key of packageDataSchema.keyof().options) {
-    await checkpoint();
     const text = await fileStore.readText(`${directory}/${DATA_FILES[key]}`);
+    await checkpoint(TIME_SLICE_BEFORE_PARSE_MS);
     values[key] = parseJson(text, DATA_FILES[key]);
     await assertMatchesSchema(values[key], key, checkpoint);
   }
