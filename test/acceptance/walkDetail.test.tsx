@@ -48,6 +48,14 @@ describe('before a download', () => {
     expect(screen.getAllByText(/^SO \d{5} \d{5}$/)).toHaveLength(1);
   });
 
+  test('a walk without geology has no rock profile', async () => {
+    const spans = [{ rockUnitId: null, startM: 0, endM: 2000 }];
+    await openWalkDetail({ rockProfile: { lengthM: 2000, elevationsM: [0, 0], rocks: [], spans } });
+
+    expect(screen.getByText('Route')).toBeOnTheScreen();
+    expect(screen.queryByText('Rocks along the way')).toBeNull();
+  });
+
   test('a facility explains itself when tapped', async () => {
     await openWalkDetail();
 

@@ -36,7 +36,9 @@ export function FeaturedWalkCard({ listing }: { listing: WalkListing }): ReactEl
         <AppText variant="captionStrong" color="onImage" style={styles.summary}>
           {summary}
         </AppText>
-        <RockStrip profile={details.rockProfile} height={6} />
+        {details.rockProfile.rocks.length > 0 && (
+          <RockStrip profile={details.rockProfile} height={6} />
+        )}
       </LinearGradient>
     </WalkLink>
   );

@@ -25,7 +25,7 @@ export function WalkListItem({ listing }: { listing: WalkListing }): ReactElemen
             {summary}
           </AppText>
         </View>
-        <RockStrip profile={details.rockProfile} />
+        {details.rockProfile.rocks.length > 0 && <RockStrip profile={details.rockProfile} />}
         <WalkStatusBadge walkId={details.walkId} />
       </View>
     </WalkLink>

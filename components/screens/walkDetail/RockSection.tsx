@@ -21,10 +21,7 @@ export function RockSection({ profile }: { profile: RockProfile }): ReactElement
   };
   return (
     <View style={styles.section}>
-      <SectionHeading
-        title={t('walkDetail.rocks')}
-        detail={rocks.length > 0 ? formatShortAgeRange(ageRange) : undefined}
-      />
+      <SectionHeading title={t('walkDetail.rocks')} detail={formatShortAgeRange(ageRange)} />
       <RockProfileChart profile={profile} height={CHART_HEIGHT} />
       <RockKey rocks={rocks} />
     </View>

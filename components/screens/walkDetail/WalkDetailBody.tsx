@@ -32,7 +32,7 @@ export function WalkDetailBody({ listing }: { listing: WalkListing }): ReactElem
       />
       {details.summary ? <AppText>{details.summary}</AppText> : null}
       {details.notice ? <WalkNotice text={details.notice} /> : null}
-      <RockSection profile={details.rockProfile} />
+      {details.rockProfile.rocks.length > 0 && <RockSection profile={details.rockProfile} />}
       <FeatureBadges details={details} />
       <RouteSection details={details} isInstalled={isInstalled} />
       {details.stages.length > 0 && <StageSection details={details} isInstalled={isInstalled} />}
