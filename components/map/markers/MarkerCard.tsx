@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -13,6 +13,7 @@ import { useServices } from '@/context/services/ServicesContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useFormatters } from '@/hooks/format/useFormatters';
 import { usePositionFormatters } from '@/hooks/map/usePositionFormatters';
+import { useBackButton } from '@/hooks/navigation/useBackButton';
 import { usePosition } from '@/hooks/position/usePosition';
 import { formatGridReference } from '@/utils/geodesy/gridReference';
 import type { LatLon } from '@/utils/geodesy/types';
@@ -88,16 +89,10 @@ interface MarkerCardProps {
 /** The card of a waypoint, history feature or selfie spot, which replaces the screen's panel. */
 export function MarkerCard({ walk, marker, onClose }: MarkerCardProps): ReactElement {
   const { t } = useTranslation();
-  const { appLifecycle, fileStore } = useServices();
+  const { fileStore } = useServices();
   const { height: windowHeight } = useWindowDimensions();
   const { title, period, text, imageFile } = useCardContent(walk, marker);
-  const isFocused = useIsFocused();
-
-  const handleBackButton = useEffectEvent(onClose);
-  useEffect(
-    () => (isFocused ? appLifecycle.interceptBackButton(() => handleBackButton()) : undefined),
-    [appLifecycle, isFocused],
-  );
+  useBackButton(onClose, useIsFocused());
 
   return (
     <MapPanel>

@@ -60,8 +60,8 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
   const view = useMapView(walk);
   const markerLayers = useMarkerLayers(walk, INITIALLY_HIDDEN_CATEGORIES);
   const [selection, setSelection] = useState<RockSelection>(null);
-  // An estimate until the sheet has opened for the first time.
-  const [sheetHeight, setSheetHeight] = useState(windowHeight * SHEET_HEIGHT_RATIO);
+  const [reportedSheetHeight, setReportedSheetHeight] = useState(Infinity);
+  const sheetHeight = Math.min(reportedSheetHeight, windowHeight * SHEET_HEIGHT_RATIO);
 
   const isUnmapped = selection === 'unmapped';
   const rockUnit = isUnmapped ? null : selection;
@@ -130,7 +130,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
           rockUnit={rockUnit}
           hasBackdrop={false}
           maxHeightRatio={SHEET_HEIGHT_RATIO}
-          onHeightChange={setSheetHeight}
+          onHeightChange={setReportedSheetHeight}
           onClose={closeRockSheet}
         />
       )}

@@ -14,13 +14,20 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Key');
     await driver.press(/^Under your feet/);
     await captureState('rock-sheet', MAIN_SCREEN);
-    await driver.press(/^Enlarge: /);
-    await captureState('enlarged-illustration');
-    await driver.press('Close');
-    await driver.page.getByRole('dialog').waitFor({ state: 'hidden' });
+    await driver.press('Key');
+    await driver.press(/Silurian · \d+–\d+ Ma/);
+    await captureState('rock-from-key');
     await driver.press('Close');
     await driver.getControl('Close').waitFor({ state: 'hidden' });
     await driver.setWalker({ fixedPosition: BIRMINGHAM });
     await captureState('no-rock');
+  },
+
+  async illustration(driver, captureState) {
+    await driver.startWalk(DAY_WALK_TITLE);
+    await driver.press('Geology');
+    await driver.press(/^Under your feet/);
+    await driver.press(/^Enlarge: /);
+    await captureState('enlarged-illustration');
   },
 };

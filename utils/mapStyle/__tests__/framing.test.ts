@@ -2,7 +2,7 @@ import { createTestWalk, getTestPosition } from '@/test/fixtures/testWalk';
 import { calculateDistanceM } from '@/utils/geodesy/distance';
 
 import { findRockFocus } from '../framing';
-import { convertFromLonLat } from '../geoJson';
+import { convertToLonLat } from '../geoJson';
 import { groupKeyRocks } from '../geologyKey';
 
 const walk = createTestWalk();
@@ -14,10 +14,19 @@ it('focuses a rock at the middle of its stretch of the route', () => {
   ).toBeLessThan(1);
 });
 
-it('focuses a rock that the route does not cross on its edge', () => {
-  expect(findRockFocus(walk, nearbyRock)).toEqual(
-    convertFromLonLat(nearbyRock.polygon.coordinates[0][0]),
+it('focuses a rock that the route does not cross at its edge nearest the route', () => {
+  const nearestCorner = getTestPosition(500, 300);
+  const farCorner = getTestPosition(0, 900);
+  const ring = [farCorner, getTestPosition(900, 900), nearestCorner, farCorner].map(
+    convertToLonLat,
   );
+
+  const focus = findRockFocus(walk, {
+    ...nearbyRock,
+    polygon: { type: 'Polygon', coordinates: [ring] },
+  });
+
+  expect(focus).toEqual(nearestCorner);
 });
 
 it('lists a rock that the route does not cross apart in the key', () => {

@@ -54,7 +54,7 @@ export function createRouteOverlay({ routeLines }: RouteData, scheme: ColorSchem
           'icon-image': chevronIcon,
           'icon-size': interpolateByZoom([11, 0.7 / ICON_PIXEL_RATIO], [14, 1 / ICON_PIXEL_RATIO]),
           'icon-rotation-alignment': 'map',
-          'icon-padding': 6,
+          'icon-allow-overlap': true,
         },
       },
     ],
