@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/text/AppText';
@@ -10,10 +10,7 @@ interface ClosableHeaderProps extends PropsWithChildren {
   title?: string;
   titleVariant?: 'title' | 'heading';
   subtitle?: string;
-  /** Tells the close button from another on the same screen. */
-  closeLabel?: string;
   onClose(): void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The header of a view that covers another. `children` are buttons before the close button. */
@@ -21,14 +18,12 @@ export function ClosableHeader({
   title,
   titleVariant = 'heading',
   subtitle,
-  closeLabel,
   onClose,
-  style,
   children,
 }: ClosableHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <View style={styles.text}>
         <AppText
           variant={titleVariant}
@@ -46,7 +41,7 @@ export function ClosableHeader({
         )}
       </View>
       {children}
-      <IconButton icon="close" label={closeLabel ?? t('common.close')} onPress={onClose} />
+      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );
 }

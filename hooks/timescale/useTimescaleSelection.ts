@@ -10,24 +10,30 @@ interface Selection {
   interval: TimeInterval | 'marker' | null;
   /** A new object for each request to scroll. */
   scrollTarget: { ageMa: number } | null;
+  /** Whether the sheet covers the chart. */
+  isExpanded: boolean;
 }
 
-interface TimescaleSelection extends Pick<Selection, 'scrollTarget'> {
+interface TimescaleSelection extends Omit<Selection, 'interval'> {
   selectedInterval: TimeInterval | null;
   selectInterval(interval: TimeInterval): void;
+  setIsExpanded(isExpanded: boolean): void;
   followMarker(): void;
   clearSelection(): void;
 }
 
-function createIntervalSelection(interval: TimeInterval): Selection {
-  return { interval, scrollTarget: { ageMa: (interval.startMa + interval.endMa) / 2 } };
+const EMPTY_SELECTION: Selection = { interval: null, scrollTarget: null, isExpanded: false };
+
+function createIntervalSelection(interval: TimeInterval, isExpanded: boolean): Selection {
+  return { interval, scrollTarget: { ageMa: (interval.startMa + interval.endMa) / 2 }, isExpanded };
 }
 
 function createMarkerSelection(ageMa: number | undefined): Selection {
-  return { interval: 'marker', scrollTarget: ageMa === undefined ? null : { ageMa } };
+  const scrollTarget = ageMa === undefined ? null : { ageMa };
+  return { interval: 'marker', scrollTarget, isExpanded: false };
 }
 
-/** The open period and the scroll position follow the marker, except while the user reads another. */
+/** The open period and the scroll position follow the marker, except while the user reads one. */
 export function useTimescaleSelection(
   marker: TimescaleMarker | null,
   initialIntervalId: string | undefined,
@@ -36,9 +42,10 @@ export function useTimescaleSelection(
   const [followedAgeMa, setFollowedAgeMa] = useState(markerAgeMa);
   const [selection, setSelection] = useState(() => {
     const interval = initialIntervalId && findIntervalById(initialIntervalId);
-    return interval ? createIntervalSelection(interval) : createMarkerSelection(markerAgeMa);
+    return interval ? createIntervalSelection(interval, false) : createMarkerSelection(markerAgeMa);
   });
-  const { interval, scrollTarget } = selection;
+  const { interval, scrollTarget, isExpanded } = selection;
+  const selectedInterval = interval === 'marker' ? (marker?.period ?? null) : interval;
 
   if (markerAgeMa !== followedAgeMa) {
     setFollowedAgeMa(markerAgeMa);
@@ -48,10 +55,18 @@ export function useTimescaleSelection(
   }
 
   return {
-    selectedInterval: interval === 'marker' ? (marker?.period ?? null) : interval,
+    selectedInterval,
     scrollTarget,
-    selectInterval: (selected) => setSelection(createIntervalSelection(selected)),
+    isExpanded,
+    selectInterval: (selected) => setSelection(createIntervalSelection(selected, isExpanded)),
+    // Expanding fixes the interval, so that a new rock cannot replace the text being read.
+    setIsExpanded: (shouldExpand) =>
+      setSelection((current) =>
+        shouldExpand
+          ? { ...current, interval: selectedInterval, isExpanded: true }
+          : { ...current, isExpanded: false },
+      ),
     followMarker: () => setSelection(createMarkerSelection(markerAgeMa)),
-    clearSelection: () => setSelection({ interval: null, scrollTarget: null }),
+    clearSelection: () => setSelection(EMPTY_SELECTION),
   };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
@@ -120,6 +120,20 @@ describe('the marker', () => {
     expect(screen.getByRole('heading', { name: 'Silurian' })).toBeOnTheScreen();
   });
 
+  test('does not take over from an expanded sheet', async () => {
+    const phone = await openTimescaleAt(SILURIAN_POSITION);
+    await press('Read more');
+    await emitFix(phone, CRYOGENIAN_POSITION);
+    expect(screen.getByRole('heading', { name: 'Silurian' })).toBeOnTheScreen();
+  });
+
+  test('is uncovered by "Show the marker"', async () => {
+    await openTimescaleAt(SILURIAN_POSITION);
+    await press('Read more');
+    await press('Show the marker');
+    expect(screen.getByRole('button', { name: 'Read more' })).toBeOnTheScreen();
+  });
+
   test('is absent until a rock has been found', async () => {
     await openTimescaleAt(UNMAPPED_POSITION);
     expect(queryMarker()).toBeNull();
@@ -198,6 +212,21 @@ describe('the period sheet', () => {
     await openTimescaleWithoutWalk();
     await press(/^Quaternary,/);
     expect(screen.getByText(/leaves out the ice ages/)).toBeOnTheScreen();
+  });
+
+  test('closes when its row is pressed again', async () => {
+    await openTimescaleWithoutWalk();
+    await press(/^Silurian,/);
+    await press(/^Silurian,/);
+    expect(screen.queryByRole('heading', { name: 'Silurian' })).toBeNull();
+  });
+
+  test('collapses on Android’s back button', async () => {
+    const phone = await openTimescaleAt(SILURIAN_POSITION);
+    await press('Read more');
+    act(() => void phone.adapters.appLifecycle.pressBackButton());
+    await advanceTime();
+    expect(screen.getByRole('button', { name: 'Read more' })).toBeOnTheScreen();
   });
 
   test('opens the era that holds the period', async () => {

@@ -11,6 +11,7 @@ import { AppText } from '@/components/text/AppText';
 import { useLocationWatch } from '@/hooks/position/useLocationWatch';
 import { useTimescaleMarker } from '@/hooks/timescale/useTimescaleMarker';
 import { useTimescaleSelection } from '@/hooks/timescale/useTimescaleSelection';
+import { findRockPeriod } from '@/utils/timescale/rockPeriod';
 
 import { TimescaleChart } from './chart/TimescaleChart';
 import { PeriodSheet } from './periodSheet/PeriodSheet';
@@ -24,8 +25,15 @@ export function TimescaleScreen({ periodId }: { periodId?: string }): ReactEleme
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const marker = useTimescaleMarker();
-  const { selectedInterval, scrollTarget, selectInterval, followMarker, clearSelection } =
-    useTimescaleSelection(marker, periodId);
+  const {
+    selectedInterval,
+    scrollTarget,
+    isExpanded,
+    selectInterval,
+    setIsExpanded,
+    followMarker,
+    clearSelection,
+  } = useTimescaleSelection(marker, periodId);
   const [bodyHeight, setBodyHeight] = useState(0);
   const coveredHeight = selectedInterval ? bodyHeight * SHEET_HEIGHT_RATIO : insets.bottom;
   useLocationWatch(marker?.source !== 'virtual');
@@ -37,7 +45,9 @@ export function TimescaleScreen({ periodId }: { periodId?: string }): ReactEleme
         titleVariant="title"
         subtitle={
           marker
-            ? t(`timescale.subtitle.${marker.source}`, { period: marker.period.name })
+            ? t(`timescale.subtitle.${marker.source}`, {
+                period: findRockPeriod(marker.rockUnit).name,
+              })
             : t('timescale.subtitle.none')
         }
         onClose={navigation.goBack}
@@ -61,7 +71,9 @@ export function TimescaleScreen({ periodId }: { periodId?: string }): ReactEleme
           scrollTarget={scrollTarget}
           visibleHeight={Math.max(0, bodyHeight - coveredHeight)}
           coveredHeight={coveredHeight}
-          onSelect={selectInterval}
+          onPressInterval={(interval) =>
+            interval === selectedInterval ? clearSelection() : selectInterval(interval)
+          }
         >
           <AppText variant="caption" color="secondaryText">
             {t('timescale.scaleNote')}
@@ -72,6 +84,8 @@ export function TimescaleScreen({ periodId }: { periodId?: string }): ReactEleme
           <PeriodSheet
             interval={selectedInterval}
             collapsedHeightRatio={SHEET_HEIGHT_RATIO}
+            isExpanded={isExpanded}
+            onExpandedChange={setIsExpanded}
             onSelect={selectInterval}
             onClose={clearSelection}
           />

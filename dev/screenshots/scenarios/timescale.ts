@@ -30,14 +30,15 @@ export const SCENARIOS: Record<string, Scenario> = {
     await captureState('story');
     await scrollSheet(driver, 750);
     await captureState('no-estimate');
-    await driver.press('Close the Cryogenian');
+    await driver.press('Show the timescale');
     await driver.press(/^Ediacaran,/);
     await captureState('story-collapsed');
-    await driver.press('Close the Ediacaran');
+    await driver.press(/^Ediacaran,/);
     await driver.press(/^Eoarchean,/);
     await driver.press('Read more');
     await captureState('published-ranges', MAIN_SCREEN);
-    await driver.press('Close the Eoarchean');
+    await driver.press('Show the timescale');
+    await driver.press(/^Eoarchean,/);
     await captureState('oldest-rows', MAIN_SCREEN);
   },
 

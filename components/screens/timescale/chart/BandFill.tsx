@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { LIGHT_COLORS } from '@/constants/colors/lightColors';
-import { getReadableTextColor } from '@/utils/color/contrast';
+import type { BandColors } from '@/utils/timescale/bandColors';
 
 import { BAND_RADIUS } from './chartMetrics';
 
@@ -22,17 +21,14 @@ function createBeddingPath(height: number, seed: number): string {
 }
 
 interface BandFillProps {
-  colorHex: string;
+  colors: BandColors;
   height: number;
   /** Draws a faint bedding texture that differs for each value. */
   beddingSeed?: number;
 }
 
 /** The background of a band. Each has its own SVG, as one for the chart would be a huge bitmap. */
-export function BandFill({ colorHex, height, beddingSeed }: BandFillProps): ReactElement {
-  // The beds shade away from the text colour, so they never lower its contrast.
-  const hasLightText = getReadableTextColor(colorHex) === LIGHT_COLORS.background;
-  const beddingColor = hasLightText ? LIGHT_COLORS.text : LIGHT_COLORS.background;
+export function BandFill({ colors, height, beddingSeed }: BandFillProps): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
       <Svg
@@ -41,9 +37,9 @@ export function BandFill({ colorHex, height, beddingSeed }: BandFillProps): Reac
         viewBox={`0 0 ${VIEW_BOX_WIDTH} ${height}`}
         preserveAspectRatio="none"
       >
-        <Rect width={VIEW_BOX_WIDTH} height={height} fill={colorHex} />
+        <Rect width={VIEW_BOX_WIDTH} height={height} fill={colors.fill} />
         {beddingSeed !== undefined && (
-          <Path d={createBeddingPath(height, beddingSeed)} fill={beddingColor} opacity={0.13} />
+          <Path d={createBeddingPath(height, beddingSeed)} fill={colors.bedding} />
         )}
       </Svg>
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/text/AppText';
-import { getReadableTextColor } from '@/utils/color/contrast';
+import { getBandColors } from '@/utils/timescale/bandColors';
 import type { ChartBand } from '@/utils/timescale/chartLayout';
 
 import { BandFill } from './BandFill';
@@ -23,6 +23,7 @@ export function IntervalRail({ band, centerOffset }: IntervalRailProps): ReactEl
   const { t } = useTranslation();
   const { interval, column, top } = band;
   const height = band.height - BAND_GAP;
+  const bandColors = getBandColors(interval.colorHex);
   const labelStyle = useAnimatedStyle(() => {
     const labelCenter = clamp(
       centerOffset.get() - top,
@@ -34,12 +35,12 @@ export function IntervalRail({ band, centerOffset }: IntervalRailProps): ReactEl
 
   return (
     <View style={[styles.rail, { top: top + BAND_GAP / 2, left: column * COLUMN_WIDTH, height }]}>
-      <BandFill colorHex={interval.colorHex} height={height} />
+      <BandFill colors={bandColors} height={height} />
       <Animated.View style={[styles.label, labelStyle]}>
         <AppText
           variant="captionStrong"
           allowFontScaling={false}
-          style={{ color: getReadableTextColor(interval.colorHex) }}
+          style={{ color: bandColors.text }}
         >
           {t(`timescale.ranks.${interval.rank}`, { name: interval.name })}
         </AppText>

@@ -8,7 +8,7 @@ import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useTimeSpanFormatters } from '@/hooks/timescale/useTimeSpanFormatters';
-import { getReadableTextColor } from '@/utils/color/contrast';
+import { getBandColors } from '@/utils/timescale/bandColors';
 import type { ChartBand } from '@/utils/timescale/chartLayout';
 
 import { INTERVAL_ICONS } from '../intervalIcons';
@@ -21,7 +21,7 @@ const MIN_ICON_WINDOW_WIDTH = 375;
 interface IntervalRowProps {
   band: ChartBand;
   isSelected: boolean;
-  /** The marker then takes the place of the age range. */
+  /** The marker then replaces the age range. */
   hasMarker: boolean;
   onPress(): void;
 }
@@ -38,7 +38,8 @@ export function IntervalRow({
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { interval, column, top } = band;
   const height = band.height - BAND_GAP;
-  const color = getReadableTextColor(interval.colorHex);
+  const bandColors = getBandColors(interval.colorHex);
+  const color = bandColors.text;
 
   return (
     <TouchTarget
@@ -51,7 +52,7 @@ export function IntervalRow({
         hasMarker && styles.rowWithMarker,
       ]}
     >
-      <BandFill colorHex={interval.colorHex} height={height} beddingSeed={interval.startMa} />
+      <BandFill colors={bandColors} height={height} beddingSeed={interval.startMa} />
       {windowWidth / fontScale >= MIN_ICON_WINDOW_WIDTH && (
         <Icon name={INTERVAL_ICONS[interval.id]} color={color} />
       )}

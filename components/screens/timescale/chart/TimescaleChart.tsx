@@ -34,7 +34,7 @@ interface TimescaleChartProps extends PropsWithChildren {
   visibleHeight: number;
   /** The height that a sheet or the home indicator covers. */
   coveredHeight: number;
-  onSelect(interval: TimeInterval): void;
+  onPressInterval(interval: TimeInterval): void;
 }
 
 /** The scrolling bar of eons, eras and periods. `children` follow its oldest row. */
@@ -44,7 +44,7 @@ export function TimescaleChart({
   scrollTarget,
   visibleHeight,
   coveredHeight,
-  onSelect,
+  onPressInterval,
   children,
 }: TimescaleChartProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -94,7 +94,7 @@ export function TimescaleChart({
               band={band}
               isSelected={band.interval === selectedInterval}
               hasMarker={band.interval === marker?.period}
-              onPress={() => onSelect(band.interval)}
+              onPress={() => onPressInterval(band.interval)}
             />
           ))}
           {marker && <AgeMarker marker={marker} offset={markerOffset} />}

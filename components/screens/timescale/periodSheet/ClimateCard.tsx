@@ -14,6 +14,7 @@ import { ClimateCurve } from './ClimateCurve';
 
 /** Two cards fit side by side on the narrowest phone, and stack when the text is enlarged. */
 const MIN_CARD_WIDTH = 130;
+const WORD_GAP = 3;
 
 function describeEstimate(
   t: TFunction,
@@ -63,7 +64,7 @@ export function ClimateCard({ period, measure }: ClimateCardProps): ReactElement
       <AppText variant="captionStrong">{label}</AppText>
       {figure ? (
         <>
-          <View style={styles.figure}>
+          <View style={[styles.figure, { columnGap: WORD_GAP * fontScale }]}>
             {figure.qualifier !== undefined && (
               <AppText variant="caption" color="secondaryText">
                 {figure.qualifier}
@@ -98,5 +99,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.md,
   },
-  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });

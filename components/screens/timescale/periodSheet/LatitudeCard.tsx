@@ -31,7 +31,7 @@ export function LatitudeCard({ interval }: { interval: TimeInterval }): ReactNod
   const latitudeDeg = PALAEOLATITUDES_DEG[interval.id];
   if (latitudeDeg === undefined) return null;
 
-  const today = t('timescale.latitude.today', { degrees: PRESENT_LATITUDE_DEG });
+  const detail = t('timescale.latitude.detail', { degrees: PRESENT_LATITUDE_DEG });
   const isRough = interval.startMa > RELIABLE_LATITUDE_LIMIT_MA;
   const pastY = projectParallel(latitudeDeg).y;
   const presentY = projectParallel(PRESENT_LATITUDE_DEG).y;
@@ -43,7 +43,7 @@ export function LatitudeCard({ interval }: { interval: TimeInterval }): ReactNod
       value={t(`timescale.latitude.${latitudeDeg < 0 ? 'south' : 'north'}`, {
         degrees: Math.abs(latitudeDeg),
       })}
-      detail={isRough ? `${today} ${t('timescale.latitude.rough')}` : today}
+      detail={isRough ? `${detail} ${t('timescale.latitude.rough')}` : detail}
     >
       <Circle r={DIAGRAM_RADIUS} fill={colors.background} stroke={colors.secondaryText} />
       {MERIDIAN_WIDTH_RATIOS.map((ratio) => (

@@ -2,17 +2,18 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
-import { ClosableHeader } from '@/components/layout/ClosableHeader';
 import { SheetHandle } from '@/components/modals/SheetHandle';
+import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { TimeInterval } from '@/constants/timescale/intervals';
+import { useServices } from '@/context/services/ServicesContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useTimeSpanFormatters } from '@/hooks/timescale/useTimeSpanFormatters';
 import { getTimePeriod } from '@/utils/timescale/timePeriod';
@@ -25,7 +26,10 @@ const EXPANDED_INDEX = 1;
 interface PeriodSheetProps {
   interval: TimeInterval;
   collapsedHeightRatio: number;
+  isExpanded: boolean;
+  onExpandedChange(isExpanded: boolean): void;
   onSelect(interval: TimeInterval): void;
+  /** Called after the user has dragged the sheet off the screen. */
   onClose(): void;
 }
 
@@ -33,6 +37,8 @@ interface PeriodSheetProps {
 export function PeriodSheet({
   interval,
   collapsedHeightRatio,
+  isExpanded,
+  onExpandedChange,
   onSelect,
   onClose,
 }: PeriodSheetProps): ReactElement {
@@ -40,18 +46,25 @@ export function PeriodSheet({
   const { colors, floatingShadow } = useTheme();
   const { formatSpan } = useTimeSpanFormatters();
   const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { appLifecycle } = useServices();
+
+  const collapse = useEffectEvent(() => onExpandedChange(false));
+  useEffect(
+    () => (isExpanded ? appLifecycle.interceptBackButton(() => collapse()) : undefined),
+    [appLifecycle, isExpanded],
+  );
 
   return (
     <BottomSheet
-      ref={sheetRef}
+      index={isExpanded ? EXPANDED_INDEX : COLLAPSED_INDEX}
       snapPoints={[`${collapsedHeightRatio * 100}%`, '100%']}
       enableDynamicSizing={false}
       enablePanDownToClose
       // As one accessible element, the sheet would hide its controls from VoiceOver.
       accessible={false}
-      onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
+      onChange={(index) => {
+        if (index >= COLLAPSED_INDEX) onExpandedChange(index === EXPANDED_INDEX);
+      }}
       onClose={onClose}
       topInset={SPACING.sm}
       backdropComponent={ChartCover}
@@ -61,22 +74,21 @@ export function PeriodSheet({
         { backgroundColor: colors.floating, boxShadow: floatingShadow },
       ]}
     >
-      <ClosableHeader
-        title={interval.name}
-        titleVariant="title"
-        subtitle={formatSpan(interval)}
-        closeLabel={t('timescale.sheet.close', { name: interval.name })}
-        onClose={onClose}
-        style={styles.header}
-      >
+      <View style={styles.header}>
+        <View style={styles.headerText}>
+          <AppText variant="title" role="heading" isCompact numberOfLines={1} adjustsFontSizeToFit>
+            {interval.name}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" isCompact>
+            {formatSpan(interval)}
+          </AppText>
+        </View>
         <IconButton
           icon={isExpanded ? 'chevron-down' : 'chevron-up'}
           label={t(isExpanded ? 'timescale.sheet.collapse' : 'timescale.sheet.expand')}
-          onPress={() =>
-            sheetRef.current?.snapToIndex(isExpanded ? COLLAPSED_INDEX : EXPANDED_INDEX)
-          }
+          onPress={() => onExpandedChange(!isExpanded)}
         />
-      </ClosableHeader>
+      </View>
       <BottomSheetScrollView
         key={interval.id}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
@@ -102,6 +114,13 @@ function ChartCover({ animatedIndex, style }: BottomSheetBackdropProps): ReactEl
 
 const styles = StyleSheet.create({
   background: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg, borderRadius: 0 },
-  header: { paddingTop: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  headerText: { flex: 1 },
   cover: { top: -1, pointerEvents: 'none' },
 });

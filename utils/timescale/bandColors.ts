@@ -1,0 +1,38 @@
+import { LIGHT_COLORS } from '@/constants/colors/lightColors';
+import { calculateContrastRatio, getReadableTextColor } from '@/utils/color/contrast';
+import { interpolate } from '@/utils/geodesy/interpolate';
+
+/** Above the usual 4.5, because a band's small text is read in sunlight. */
+const MIN_BAND_CONTRAST = 6;
+const SHADE_STEP = 0.03;
+const BEDDING_SHADE = 0.13;
+
+export interface BandColors {
+  fill: string;
+  /** The alternate beds of the band's texture. */
+  bedding: string;
+  text: string;
+}
+
+function mixColors(startHex: string, endHex: string, fraction: number): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const [start, end] = [startHex, endHex].map((hex) =>
+      parseInt(hex.slice(offset, offset + 2), 16),
+    );
+    return Math.round(interpolate(start, end, fraction))
+      .toString(16)
+      .padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
+
+/** An interval's colour, shaded away from its text colour as far as `MIN_BAND_CONTRAST` needs. */
+export function getBandColors(colorHex: string): BandColors {
+  const text = getReadableTextColor(colorHex);
+  const shade = text === LIGHT_COLORS.background ? LIGHT_COLORS.text : LIGHT_COLORS.background;
+  let fill = colorHex;
+  while (calculateContrastRatio(text, fill) < MIN_BAND_CONTRAST) {
+    fill = mixColors(fill, shade, SHADE_STEP);
+  }
+  return { fill, bedding: mixColors(fill, shade, BEDDING_SHADE), text };
+}
