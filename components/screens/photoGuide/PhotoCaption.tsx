@@ -12,20 +12,22 @@ import type { Photo } from '@/utils/walkPackage/contentSchemas';
 
 interface PhotoCaptionProps {
   photo: Photo;
+  isFinish: boolean;
   isShort: boolean;
 }
 
 /** Its height does not depend on the text, so the photo keeps its size from page to page. */
-export function PhotoCaption({ photo, isShort }: PhotoCaptionProps): ReactElement {
+export function PhotoCaption({ photo, isFinish, isShort }: PhotoCaptionProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { heading, body } = splitCaption(photo.caption);
   const direction = t(`compass.${getCompassPoint(photo.bearingDeg)}`);
+  const defaultHeading = isFinish ? t('photoGuide.finish') : t('photoGuide.head', { direction });
   return (
     <View style={styles.caption}>
       <ScrollView contentContainerStyle={styles.content}>
         <AppText variant={isShort ? 'heading' : 'title'} role="heading" aria-live="polite">
-          {heading || t('photoGuide.head', { direction })}
+          {heading || defaultHeading}
         </AppText>
         {body !== '' && (
           <AppText variant={isShort ? 'detail' : 'body'} color="secondaryText">

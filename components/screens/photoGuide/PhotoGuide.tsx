@@ -9,6 +9,7 @@ import { usePhotoSelection } from '@/hooks/photoGuide/usePhotoSelection';
 import { useLocationWatch } from '@/hooks/position/useLocationWatch';
 import { useVirtualRock } from '@/hooks/position/useVirtualRock';
 import { findRockUnit } from '@/utils/geology/rockIndex';
+import { isFinishPhoto } from '@/utils/photoGuide/finishPhoto';
 import { getWalkSpatialIndex } from '@/utils/position/walkSpatialIndex';
 import type { RockUnit } from '@/utils/walkPackage/contentSchemas';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
@@ -40,6 +41,7 @@ export function PhotoGuide({ walk, isOnTrail, onOpenRock }: PhotoGuideProps): Re
   const { index, isFollowing, browseTo, resumeFollowing } = usePhotoSelection(walkId, isOnTrail);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   const photo = walk.photos[index];
+  const isLastPhoto = index === walk.photos.length - 1;
   const rockUnit = findRockUnit(getWalkSpatialIndex(walk).rockIndex, photo);
   useLocationWatch(isOnTrail);
   useVirtualRock(isOnTrail ? null : rockUnit);
@@ -64,15 +66,18 @@ export function PhotoGuide({ walk, isOnTrail, onOpenRock }: PhotoGuideProps): Re
           {isOnTrail && (
             <FollowingStatus walkId={walkId} isFollowing={isFollowing} onResume={resumeFollowing} />
           )}
-          {index === walk.photos.length - 1 && (
-            <PhotoChip icon="flag-checkered" label={t('photoGuide.end')} />
-          )}
-          {index > 0 && index === walk.photos.length - 1 && !isOnTrail && (
+          {isLastPhoto && <PhotoChip icon="flag-checkered" label={t('photoGuide.end')} />}
+          {isLastPhoto && index > 0 && !isOnTrail && (
             <PhotoChip icon="restart" label={t('photoGuide.restart')} onPress={() => browseTo(0)} />
           )}
         </View>
       </View>
-      <PhotoCaption key={photo.id} photo={photo} isShort={isShort} />
+      <PhotoCaption
+        key={photo.id}
+        photo={photo}
+        isFinish={isFinishPhoto(walk, photo)}
+        isShort={isShort}
+      />
       <View style={[styles.cards, isShort && styles.shortCards]}>
         <MapToggle
           walk={walk}

@@ -16,25 +16,29 @@ const MAX_TAP_DISTANCE = 8;
 interface PhotoPageProps {
   photo: Photo;
   uri: string;
-  isCurrent: boolean;
+  hasArrow: boolean;
   onEnlarge(): void;
 }
 
 /** A photo with its arrow. A tap, a pinch or the button enlarges it. */
-export function PhotoPage({ photo, uri, isCurrent, onEnlarge }: PhotoPageProps): ReactElement {
+export function PhotoPage({ photo, uri, hasArrow, onEnlarge }: PhotoPageProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const enlargeGesture = Gesture.Race(
-    Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_DISTANCE).onStart(onEnlarge),
-    Gesture.Pinch().runOnJS(true).onStart(onEnlarge),
+    Gesture.Tap()
+      .withTestId(`${photo.id}-tap`)
+      .runOnJS(true)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(onEnlarge),
+    Gesture.Pinch().withTestId(`${photo.id}-pinch`).runOnJS(true).onStart(onEnlarge),
   );
 
   return (
-    <View aria-hidden={!isCurrent} style={styles.page}>
+    <View style={styles.page}>
       <GestureDetector gesture={enlargeGesture}>
         <View collapsable={false} style={[styles.page, { backgroundColor: colors.surface }]}>
           <WalkImage uri={uri} />
-          <DirectionArrow photo={photo} />
+          {hasArrow && <DirectionArrow photo={photo} />}
         </View>
       </GestureDetector>
       <IconButton

@@ -9,7 +9,7 @@ import {
 import { ImageViewer } from '@/components/modals/ImageViewer';
 import { useServices } from '@/context/services/ServicesContext';
 import { splitCaption } from '@/utils/photoGuide/caption';
-import { PAGER_WINDOW_SIZE, updatePagerWindow } from '@/utils/photoGuide/pagerWindow';
+import { isFinishPhoto } from '@/utils/photoGuide/finishPhoto';
 import type { Photo } from '@/utils/walkPackage/contentSchemas';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
@@ -30,47 +30,39 @@ interface PhotoPagerProps {
   onSwipe(index: number): void;
 }
 
-/**
- * The carousel iterates over all of its `data` on every render, so it is given a window of the
- * photos, and mounts again when `index` reaches the window's edge.
- */
+/** Mounts only the photo at `index` and its neighbours. */
 export function PhotoPager({ walk, index, onSwipe }: PhotoPagerProps): ReactElement {
   const { width } = useWindowDimensions();
   const { fileStore } = useServices();
   const [enlargedPhoto, setEnlargedPhoto] = useState<Photo | null>(null);
   const carouselRef = useRef<CarouselRef>(null);
-  const [previousWindowStart, setPreviousWindowStart] = useState(0);
-  const windowStart = updatePagerWindow(previousWindowStart, index, walk.photos.length);
-  if (windowStart !== previousWindowStart) setPreviousWindowStart(windowStart);
-  const pageIndex = index - windowStart;
   const getUri = ({ file }: Photo): string => fileStore.getFileUri(`${walk.directory}/${file}`);
 
   useEffect(() => {
     const carousel = carouselRef.current;
     // A longer animation would mount and decode every photo that it passes.
-    const animated = carousel !== null && Math.abs(carousel.getCurrentIndex() - pageIndex) <= 1;
-    carousel?.scrollTo({ index: pageIndex, animated });
-  }, [pageIndex]);
+    const animated = carousel !== null && Math.abs(carousel.getCurrentIndex() - index) <= 1;
+    carousel?.scrollTo({ index, animated });
+  }, [index]);
 
   return (
     <>
       <Carousel
-        key={windowStart}
         ref={carouselRef}
-        data={walk.photos.slice(windowStart, windowStart + PAGER_WINDOW_SIZE)}
-        defaultIndex={pageIndex}
+        data={walk.photos}
+        defaultIndex={index}
         itemSize={width}
         renderWindowSize={RENDER_WINDOW_SIZE}
         animation={PAGE_ANIMATION}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={(snappedIndex) => {
-          if (snappedIndex !== pageIndex) onSwipe(windowStart + snappedIndex);
+          if (snappedIndex !== index) onSwipe(snappedIndex);
         }}
         renderItem={({ item }) => (
           <PhotoPage
             photo={item}
             uri={getUri(item)}
-            isCurrent={item.seq === index}
+            hasArrow={!isFinishPhoto(walk, item)}
             onEnlarge={() => setEnlargedPhoto(item)}
           />
         )}

@@ -14,7 +14,11 @@ import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 const THUMB_SIZE = 22;
 const BUBBLE_WIDTH = 56;
+const MIN_DRAG_DISTANCE = 2;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A touch shows the photo number, so a user may hold still to read it before releasing. */
+const MAX_TAP_DURATION_MS = 10_000;
 
 /** A screen reader's swipe moves this share of the photos; the buttons move one at a time. */
 const ADJUST_STEP_RATIO = 0.05;
@@ -42,15 +46,20 @@ export function PhotoScrubber({ walk, index, onChange }: PhotoScrubberProps): Re
     findPhotoIndexAtDistance(photoDistancesM, (x / trackWidth) * rockProfile.lengthM);
 
   const drag = Gesture.Pan()
-    .withTestId('photo-scrubber')
+    .withTestId('photo-scrubber-drag')
     .runOnJS(true)
-    .minDistance(0)
+    .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ x }) => setDraggedIndex(findIndexAtX(x)))
     .onUpdate(({ x }) => setDraggedIndex(findIndexAtX(x)))
-    .onFinalize(({ x }) => {
-      setDraggedIndex(null);
-      onChange(findIndexAtX(x));
-    });
+    .onEnd(({ x }, isSuccessful) => {
+      if (isSuccessful) onChange(findIndexAtX(x));
+    })
+    .onFinalize(() => setDraggedIndex(null));
+  const tap = Gesture.Tap()
+    .withTestId('photo-scrubber-tap')
+    .runOnJS(true)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onStart(({ x }) => onChange(findIndexAtX(x)));
 
   function adjustIndex(actionName: string): void {
     const step = Math.ceil(photos.length * ADJUST_STEP_RATIO);
@@ -65,7 +74,7 @@ export function PhotoScrubber({ walk, index, onChange }: PhotoScrubberProps): Re
         isDisabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <GestureDetector gesture={drag}>
+      <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
           accessibilityRole="adjustable"
