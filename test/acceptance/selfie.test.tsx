@@ -138,6 +138,19 @@ describe('the camera', () => {
     expect((await getOverlayTransform()).translateX).toBeCloseTo(translateX - 90);
   });
 
+  test('resizes the overlay with a pinch', async () => {
+    await openCamera();
+    const { scale } = await getOverlayTransform();
+    act(() =>
+      fireGestureHandler(getByGestureTestId('selfie-pinch'), [
+        { scale: 1 },
+        { scale: 1 },
+        { scale: 1.5 },
+      ]),
+    );
+    expect((await getOverlayTransform()).scale).toBeCloseTo(scale * 1.5);
+  });
+
   test('moves the overlay with a button', async () => {
     await openCamera();
     await measureFrame();
@@ -158,6 +171,17 @@ describe('the camera', () => {
     await openCamera();
     await press('Take photo');
     expect(screen.getByRole('button', { name: 'Save to photos' })).toBeDisabled();
+  });
+
+  test.each(['Your photo', 'Trilobite'])('says so when the image "%s" cannot load', async (alt) => {
+    await openCamera();
+    await press('Take photo');
+    fireEvent(
+      screen.UNSAFE_getAllByType(Image).find(({ props }) => props.alt === alt)!,
+      'error',
+    );
+    await advanceTime();
+    expect(screen.getByText(/^The picture couldn’t be shown/)).toBeOnTheScreen();
   });
 });
 

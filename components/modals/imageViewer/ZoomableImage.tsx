@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { WalkImage } from '@/components/geology/WalkImage';
-import { SPACING } from '@/constants/layout';
+import { PictureToolbar } from '@/components/layout/PictureToolbar';
 
 import {
   clampTranslation,
@@ -19,6 +19,7 @@ import {
 } from './zoomTransform';
 
 const DOUBLE_TAP_FACTOR = 2.5;
+const MAX_DOUBLE_TAP_DISTANCE = 24;
 const BUTTON_FACTOR = 1.6;
 
 /** An image that zooms by pinch, double tap or button, and pans while zoomed. */
@@ -39,10 +40,13 @@ export function ZoomableImage({ uri, label }: { uri: string; label?: string }): 
     transform.set(withTiming(calculateZoom(factor, center)));
   }
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    transform.set(calculateZoom(scaleChange, { x: focalX, y: focalY }));
-  });
+  const pinch = Gesture.Pinch()
+    .withTestId('zoom-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      transform.set(calculateZoom(scaleChange, { x: focalX, y: focalY }));
+    });
   const pan = Gesture.Pan()
+    .withTestId('zoom-pan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = transform.get();
@@ -50,8 +54,9 @@ export function ZoomableImage({ uri, label }: { uri: string; label?: string }): 
       transform.set(clampTranslation(moved, viewport, aspectRatio));
     });
   const doubleTap = Gesture.Tap()
+    .withTestId('zoom-double-tap')
     .numberOfTaps(2)
-    .maxDistance(SPACING.xl)
+    .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
     .onEnd(({ x, y }) => {
       const { scale } = transform.get();
       const factor = scale > MIN_SCALE ? MIN_SCALE / MAX_SCALE : DOUBLE_TAP_FACTOR;
@@ -67,6 +72,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label?: string }): 
     <View style={styles.fill}>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
         <View
+          testID="zoom-viewport"
           collapsable={false}
           onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
           style={styles.viewport}
@@ -83,7 +89,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label?: string }): 
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
+      <PictureToolbar hint={t('imageViewer.hint')}>
         <IconButton
           icon="minus"
           label={t('imageViewer.zoomOut')}
@@ -94,7 +100,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label?: string }): 
           label={t('imageViewer.zoomIn')}
           onPress={() => zoomAboutCenter(BUTTON_FACTOR)}
         />
-      </View>
+      </PictureToolbar>
     </View>
   );
 }
@@ -102,11 +108,4 @@ export function ZoomableImage({ uri, label }: { uri: string; label?: string }): 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
-  buttons: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.md,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-  },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, type View } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { useServices } from '@/context/services/ServicesContext';
+import { useShowToast } from '@/context/toast/ToastProvider';
 import type { SelfieSession } from '@/utils/selfie/selfieSession';
 
 import { SelfieActionBar } from './SelfieActionBar';
@@ -28,9 +29,14 @@ export function ReviewStep({
 }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
   const { selfieCamera } = useServices();
+  const showToast = useShowToast();
   const compositionRef = useRef<View>(null);
   const [isPhotoLoaded, setIsPhotoLoaded] = useState(false);
   const [isOverlayLoaded, setIsOverlayLoaded] = useState(false);
+
+  function showLoadFailure(): void {
+    showToast({ icon: 'alert-circle-outline', message: t('selfie.loadFailed') });
+  }
 
   return (
     <>
@@ -38,6 +44,7 @@ export function ReviewStep({
         overlay={overlay}
         compositionRef={compositionRef}
         onOverlayLoad={() => setIsOverlayLoaded(true)}
+        onOverlayError={showLoadFailure}
       >
         <Image
           source={{ uri: photoUri }}
@@ -46,6 +53,7 @@ export function ReviewStep({
           cachePolicy="none"
           draggable={false}
           onLoad={() => setIsPhotoLoaded(true)}
+          onError={showLoadFailure}
           style={StyleSheet.absoluteFill}
         />
       </SelfieFrame>
@@ -58,7 +66,6 @@ export function ReviewStep({
           style={styles.retakeButton}
         />
         <Button
-          icon="download"
           label={t('selfie.save')}
           isDisabled={!isPhotoLoaded || !isOverlayLoaded}
           isBusy={isSaving}
@@ -71,6 +78,6 @@ export function ReviewStep({
 }
 
 const styles = StyleSheet.create({
-  retakeButton: { flex: 1 },
-  saveButton: { flex: 2 },
+  retakeButton: { minWidth: '34%' },
+  saveButton: { flex: 1 },
 });

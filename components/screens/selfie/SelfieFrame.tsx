@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { WalkImage } from '@/components/geology/WalkImage';
-import { AppText } from '@/components/text/AppText';
+import { PictureToolbar } from '@/components/layout/PictureToolbar';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import {
@@ -29,6 +29,7 @@ interface SelfieFrameProps extends PropsWithChildren {
   /** The view that holds only `children` and the overlay, with square corners. */
   compositionRef?: Ref<View>;
   onOverlayLoad?(): void;
+  onOverlayError?(): void;
 }
 
 /** The picture with the organism over it, and the gestures and buttons that place the organism. */
@@ -36,6 +37,7 @@ export function SelfieFrame({
   overlay: { uri, organismName, placement },
   compositionRef,
   onOverlayLoad,
+  onOverlayError,
   children,
 }: SelfieFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -48,9 +50,11 @@ export function SelfieFrame({
     .onChange(({ changeX, changeY }) => {
       placement.set(moveOverlay(placement.get(), changeX / width, changeY / height));
     });
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    placement.set(resizeOverlay(placement.get(), scaleChange));
-  });
+  const pinch = Gesture.Pinch()
+    .withTestId('selfie-pinch')
+    .onChange(({ scaleChange }) => {
+      placement.set(resizeOverlay(placement.get(), scaleChange));
+    });
   const overlayStyle = useAnimatedStyle(() => {
     const { x, y, size } = placement.get();
     return {
@@ -73,21 +77,18 @@ export function SelfieFrame({
           <View ref={compositionRef} collapsable={false} style={styles.composition}>
             {children}
             <Animated.View testID="selfie-overlay" style={[StyleSheet.absoluteFill, overlayStyle]}>
-              <WalkImage uri={uri} alt={organismName} contentFit="contain" onLoad={onOverlayLoad} />
+              <WalkImage
+                uri={uri}
+                alt={organismName}
+                contentFit="contain"
+                onLoad={onOverlayLoad}
+                onError={onOverlayError}
+              />
             </Animated.View>
           </View>
         </View>
       </GestureDetector>
-      <View style={styles.tools}>
-        <AppText
-          variant="caption"
-          color="secondaryText"
-          isCompact
-          numberOfLines={2}
-          style={styles.hint}
-        >
-          {t('selfie.hint')}
-        </AppText>
+      <PictureToolbar hint={t('selfie.hint')}>
         <IconButton
           icon="minus"
           label={t('selfie.smaller')}
@@ -105,7 +106,7 @@ export function SelfieFrame({
           label={t('selfie.move')}
           onPress={() => placement.set(withTiming(moveOverlayToNextCorner(placement.get())))}
         />
-      </View>
+      </PictureToolbar>
     </>
   );
 }
@@ -113,12 +114,4 @@ export function SelfieFrame({
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden', marginHorizontal: SPACING.sm, borderRadius: RADIUS.lg },
   composition: { flex: 1, overflow: 'hidden' },
-  tools: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-  },
-  hint: { flex: 1 },
 });
