@@ -1,5 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -36,6 +36,12 @@ function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewProps): R
       style={StyleSheet.absoluteFill}
     />
   );
+}
+
+/** A selfie under review stays in expo-camera's cache directory if the app is killed. */
+export async function discardAbandonedPhotos(): Promise<void> {
+  const cameraDirectory = new Directory(Paths.cache, 'Camera');
+  if (cameraDirectory.exists) cameraDirectory.delete();
 }
 
 export const selfieCamera: SelfieCamera = {

@@ -88,6 +88,9 @@ export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
 export const Paths = {
   document: new Directory(fs.mkdtempSync(join(tmpdir(), 'documents-'))),
+  get cache() {
+    return new Directory(Paths.document, 'cache');
+  },
   join: (...locations) => `file://${join(...locations.map(toPath))}`,
   info(uri) {
     const stats = fs.statSync(toPath(uri), { throwIfNoEntry: false });

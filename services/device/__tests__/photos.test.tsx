@@ -8,7 +8,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { photoLibrary } from '../photoLibrary';
 import { photoPicker } from '../photoPicker';
-import { selfieCamera } from '../selfieCamera';
+import { discardAbandonedPhotos, selfieCamera } from '../selfieCamera';
 
 jest.mock('expo-file-system', () => jest.requireActual('@/test/fakes/fakeExpoFileSystem'));
 jest.mock('expo-image-picker');
@@ -124,6 +124,13 @@ describe('the selfie camera', () => {
       expect(await selfieCamera.captureView(createRef())).toBe('file:///tmp/capture.jpg');
     },
   );
+
+  test('discards a photo that a kill left in the cache', async () => {
+    const photo = new File(Paths.cache, 'Camera/abandoned.jpg');
+    photo.create({ intermediates: true });
+    await discardAbandonedPhotos();
+    expect(photo.exists).toBe(false);
+  });
 
   test('discards a photo twice without an error', async () => {
     const photo = new File(Paths.document, 'selfie.jpg');
