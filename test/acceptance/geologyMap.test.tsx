@@ -115,3 +115,15 @@ it('opens the sheet of a rock chosen in the key', async () => {
 
   expect(screen.getByText(/Fauna of the Malverns Complex/)).toBeVisible();
 });
+
+it('says that a walk has no geology, and offers no key', async () => {
+  const walk = createTestWalk();
+  const spans = [{ rockUnitId: null, startM: 0, endM: walk.rockProfile.lengthM }];
+  const rockProfile = { ...walk.rockProfile, rocks: [], spans };
+  await launchOnRouteMap({ walks: [{ ...walk, rockUnits: [], rockProfile }] });
+
+  await press('Geology');
+
+  expect(screen.getByText('No rocks are mapped for this walk')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Key' })).toBeNull();
+});

@@ -1,18 +1,15 @@
 import type { Feature } from 'geojson';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { StackRoutes } from '@/app/routes';
 import { RockUnitSheet } from '@/components/geology/RockUnitSheet';
 import { MAP_PANEL_OVERLAP } from '@/components/map/MapPanel';
-import { MapTitle } from '@/components/map/MapTitle';
 import { TrailMap } from '@/components/map/TrailMap';
 import { WalkContentBoundary } from '@/components/walk/WalkContentBoundary';
 import { GEOLOGY_ZOOM } from '@/constants/map';
 import { usePositionStore } from '@/context/position/PositionContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
-import { useIsNarrowWindow } from '@/hooks/map/useIsNarrowWindow';
 import { useMapView } from '@/hooks/map/useMapView';
 import { useMarkerLayers } from '@/hooks/map/useMarkerLayers';
 import { useActiveWalk } from '@/hooks/position/useActiveWalk';
@@ -31,6 +28,7 @@ import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 import { GeologyKey } from './GeologyKey';
 import { GeologyPanel } from './GeologyPanel';
+import { GeologyTitle } from './GeologyTitle';
 
 /** Industrial history stays on, because it follows the rocks. */
 const INITIALLY_HIDDEN_CATEGORIES: MarkerCategory[] = [...WAYPOINT_TYPES, 'selfie'];
@@ -52,17 +50,16 @@ export function GeologyMapScreen({ walkId }: StackRoutes['GeologyMap']): ReactEl
 function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
   useActiveWalk(walk);
   useLocationWatch();
-  const { t } = useTranslation();
   const { scheme } = useTheme();
   const { stateStore } = usePositionStore();
   const { height: windowHeight } = useWindowDimensions();
-  const hintKey = useIsNarrowWindow() ? 'geologyMap.shortHint' : 'geologyMap.hint';
   const view = useMapView(walk);
   const markerLayers = useMarkerLayers(walk, INITIALLY_HIDDEN_CATEGORIES);
   const [selection, setSelection] = useState<RockSelection>(null);
   const [reportedSheetHeight, setReportedSheetHeight] = useState(Infinity);
   const sheetHeight = Math.min(reportedSheetHeight, windowHeight * SHEET_HEIGHT_RATIO);
 
+  const hasGeology = walk.rockUnits.length > 0;
   const isUnmapped = selection === 'unmapped';
   const rockUnit = isUnmapped ? null : selection;
 
@@ -110,17 +107,14 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
         markerLayers={markerLayers}
         bottomInset={rockUnit ? sheetHeight : MAP_PANEL_OVERLAP}
         onPress={handlePress}
-        title={
-          <MapTitle
-            title={t(isUnmapped ? 'geologyMap.noRock' : 'geologyMap.title')}
-            detail={t(isUnmapped ? 'geologyMap.noRockHint' : hintKey)}
-          />
-        }
+        title={<GeologyTitle hasGeology={hasGeology} isUnmapped={isUnmapped} />}
         control={
-          <GeologyKey
-            walk={walk}
-            onSelect={(unit) => selectRock(unit, findRockFocus(walk, unit))}
-          />
+          hasGeology && (
+            <GeologyKey
+              walk={walk}
+              onSelect={(unit) => selectRock(unit, findRockFocus(walk, unit))}
+            />
+          )
         }
         panel={!rockUnit && <GeologyPanel walk={walk} onSelectRock={selectRockUnderfoot} />}
       />

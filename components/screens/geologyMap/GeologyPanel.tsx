@@ -20,7 +20,7 @@ export function GeologyPanel({ walk, onSelectRock }: GeologyPanelProps): ReactEl
   return (
     <MapPanel>
       <View style={styles.content}>
-        <RockUnderfootRow onPress={onSelectRock} />
+        {walk.rockUnits.length > 0 && <RockUnderfootRow onPress={onSelectRock} />}
         {hasNotice ? <LocationNotice /> : <StageProfile walk={walk} />}
       </View>
     </MapPanel>

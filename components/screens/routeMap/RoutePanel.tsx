@@ -62,7 +62,7 @@ export function RoutePanel({ walk, stageIndex }: RoutePanelProps): ReactElement 
           <View style={styles.content}>
             {isExpanded && (
               <Animated.View entering={FadeIn} style={styles.content}>
-                <RockUnderfootRow onPress={setShownRockUnit} />
+                {walk.rockUnits.length > 0 && <RockUnderfootRow onPress={setShownRockUnit} />}
                 <StageProfile walk={walk} stageIndex={stageIndex} />
               </Animated.View>
             )}
