@@ -1,8 +1,8 @@
-/** Leaves room for one long step after the last check, within a 50 ms pause of the UI. */
+/** One frame. With the step that follows the last check, the UI pauses for well under 50 ms. */
 const TIME_SLICE_MS = 16;
 
-/** Awaited between the steps of a long task. Pass a shorter `timeSliceMs` before a slow step. */
-export type Checkpoint = (timeSliceMs?: number) => Promise<void>;
+/** Awaited between the steps of a long task. */
+export type Checkpoint = () => Promise<void>;
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {
@@ -15,8 +15,8 @@ export function throwIfAborted(signal: AbortSignal): void {
  */
 export function createCheckpoint(signal: AbortSignal): Checkpoint {
   let sliceStartMs = Date.now();
-  return async (timeSliceMs = TIME_SLICE_MS) => {
-    if (Date.now() - sliceStartMs >= timeSliceMs) {
+  return async () => {
+    if (Date.now() - sliceStartMs >= TIME_SLICE_MS) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartMs = Date.now();
     }

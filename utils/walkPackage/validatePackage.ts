@@ -5,11 +5,9 @@ import type { Checkpoint } from '@/utils/async/checkpoint';
 
 import type { WalkDetails } from './catalogueSchema';
 import { InvalidPackageError } from './InvalidPackageError';
+import { parseJsonInBatches } from './jsonBatches';
 import { COVER_FILE, DATA_FILES } from './packageLayout';
 import { packageDataSchema, type Manifest, type PackageData } from './packageSchema';
-
-/** `JSON.parse` cannot be interrupted, so it starts on a fresh time slice. */
-const TIME_SLICE_BEFORE_PARSE_MS = 1;
 
 interface ValidationOptions {
   directory: string;
@@ -24,60 +22,59 @@ function assertEntriesExist(requiredNames: string[], entryNames: Set<string>): v
   if (missingName) throw new InvalidPackageError(`The archive has no entry "${missingName}"`);
 }
 
-function parseJson(text: string, fileName: string): unknown {
+/** Yields the valid batches of a list, or the one value of any other file. */
+function* parseDataFile<Key extends keyof PackageData>(
+  text: string,
+  key: Key,
+): Generator<PackageData[Key]> {
   try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new InvalidPackageError(`${fileName} is not valid JSON`, { cause: error });
-  }
-}
-
-/** Validates a list one element at a time, because a long trail's lists would block the UI. */
-async function assertMatchesSchema(
-  value: unknown,
-  key: keyof PackageData,
-  checkpoint: Checkpoint,
-): Promise<void> {
-  const parts = Array.isArray(value) && value.length > 0 ? value.map((item) => [item]) : [value];
-  for (const part of parts) {
-    await checkpoint();
-    const { error } = packageDataSchema.shape[key].safeParse(part);
-    if (error) {
-      throw new InvalidPackageError(`${DATA_FILES[key]} is invalid: ${z.prettifyError(error)}`);
+    for (const batch of parseJsonInBatches(text)) {
+      yield packageDataSchema.shape[key].parse(batch) as PackageData[Key];
     }
+  } catch (error) {
+    const problem =
+      error instanceof z.ZodError ? `is invalid: ${z.prettifyError(error)}` : 'is not valid JSON';
+    throw new InvalidPackageError(`${DATA_FILES[key]} ${problem}`, { cause: error });
   }
 }
 
-function listReferencedFiles({ photos, illustrations, selfieSpots }: PackageData): string[] {
+function listReferencedFiles({
+  photos = [],
+  illustrations = [],
+  selfieSpots = [],
+}: Partial<PackageData>): string[] {
   return [
-    COVER_FILE,
     ...[...photos, ...illustrations].map((image) => image.file),
     ...selfieSpots.map((spot) => spot.overlayFile),
   ];
 }
 
-/** Resolves with the manifest of an unpacked package, or rejects with `InvalidPackageError`. */
+/**
+ * Resolves with the manifest of an unpacked package, or rejects with `InvalidPackageError`.
+ * No batch outlives its check, which bounds the memory that a long trail needs.
+ */
 export async function validatePackage(
   fileStore: FileStore,
   { directory, entryNames, expected, checkpoint }: ValidationOptions,
 ): Promise<Manifest> {
-  assertEntriesExist(Object.values(DATA_FILES), entryNames);
+  assertEntriesExist([...Object.values(DATA_FILES), COVER_FILE], entryNames);
+  const readDataFile = (key: keyof PackageData): Promise<string> =>
+    fileStore.readText(`${directory}/${DATA_FILES[key]}`);
 
-  const values: Partial<Record<keyof PackageData, unknown>> = {};
-  for (const key of packageDataSchema.keyof().options) {
-    const text = await fileStore.readText(`${directory}/${DATA_FILES[key]}`);
-    await checkpoint(TIME_SLICE_BEFORE_PARSE_MS);
-    values[key] = parseJson(text, DATA_FILES[key]);
-    await assertMatchesSchema(values[key], key, checkpoint);
-  }
-  const data = values as PackageData;
-
-  const { walkId, version } = data.manifest.details;
+  const [manifest] = parseDataFile(await readDataFile('manifest'), 'manifest');
+  const { walkId, version } = manifest.details;
   if (walkId !== expected.walkId || version !== expected.version) {
     throw new InvalidPackageError(
       `The package is ${walkId} version ${version}, expected ${expected.walkId} version ${expected.version}`,
     );
   }
-  assertEntriesExist(listReferencedFiles(data), entryNames);
-  return data.manifest;
+
+  for (const key of packageDataSchema.keyof().exclude(['manifest']).options) {
+    await checkpoint();
+    for (const batch of parseDataFile(await readDataFile(key), key)) {
+      assertEntriesExist(listReferencedFiles({ [key]: batch }), entryNames);
+      await checkpoint();
+    }
+  }
+  return manifest;
 }

@@ -46,6 +46,14 @@ test.each([
   await expect(validateFiles(files)).rejects.toThrow(`${fileName} ${expectedMessage}`);
 });
 
+test('refuses an invalid item at the end of a long list', async () => {
+  const photos = [...Array(500).fill(WALK.photos[0]), { ...WALK.photos[0], lat: 91 }];
+
+  await expect(validateFiles(createPackageFiles({ ...WALK, photos }))).rejects.toThrow(
+    'photos.json is invalid',
+  );
+});
+
 test.each([{ walkId: 'other-walk' }, { version: 2 }])(
   'refuses a package with %j',
   async (change) => {
