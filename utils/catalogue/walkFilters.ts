@@ -1,3 +1,5 @@
+import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
+
 import type { WalkListing } from './walkListings';
 
 export const DISTANCE_BANDS = ['short', 'medium', 'long'] as const;
@@ -23,13 +25,21 @@ export function getDistanceBand(distanceKm: number): DistanceBand {
   return distanceKm <= MAX_MEDIUM_DISTANCE_KM ? 'medium' : 'long';
 }
 
+/** A walk that crosses several regions separates them with commas. */
+function splitRegions({ region }: WalkDetails): string[] {
+  return region
+    .split(',')
+    .map((name) => name.trim())
+    .filter((name) => name !== '');
+}
+
 export function filterWalks(
   listings: WalkListing[],
   { region, distanceBand, isDownloadedOnly }: WalkFilters,
 ): WalkListing[] {
   return listings.filter(
     ({ details, installedWalk }) =>
-      (region === null || details.region === region) &&
+      (region === null || splitRegions(details).includes(region)) &&
       (distanceBand === null || getDistanceBand(details.distanceKm) === distanceBand) &&
       (!isDownloadedOnly || installedWalk !== undefined),
   );
@@ -40,5 +50,5 @@ export function hasActiveFilter(filters: WalkFilters): boolean {
 }
 
 export function listRegions(listings: WalkListing[]): string[] {
-  return [...new Set(listings.map(({ details }) => details.region))].sort();
+  return [...new Set(listings.flatMap(({ details }) => splitRegions(details)))].sort();
 }
