@@ -111,6 +111,20 @@ describe('vector tiles', () => {
     ]);
   });
 
+  test('fill the whole coverage at every zoom', async () => {
+    const wood = createFeature({ natural: 'wood' }, 'Polygon', [createRing(-5, 50, 1, 54)]);
+    const { features, coverage } = await readFeatures(wood);
+
+    const entryNames = Object.keys(createVectorTiles(features, null, coverage));
+
+    expect(entryNames.sort()).toEqual(
+      coverage.tilesByZoom
+        .flat()
+        .map(({ z, x, y }) => `tiles/vector/${z}/${x}/${y}.pbf`)
+        .sort(),
+    );
+  });
+
   test('leave paths out of an overview zoom', async () => {
     const roads = ['path', 'primary'].map((highway) =>
       createFeature({ highway }, 'LineString', LINE),

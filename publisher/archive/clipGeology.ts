@@ -18,7 +18,12 @@ import { calculateRingBounds } from '@/utils/geology/ring';
 import type { RockUnit } from '@/utils/walkPackage/contentSchemas';
 
 import { COORDINATE_DECIMALS } from '../geometry/rounding';
-import { calculateLongestSideM, calculatePolygonAreaM2, type Path } from '../geometry/shapes';
+import {
+  calculateLongestSideM,
+  calculatePolygonAreaM2,
+  intersectsBounds,
+  type Path,
+} from '../geometry/shapes';
 import type { Outcrop } from '../source/readGeology';
 import type { SourceRockUnit } from '../source/readRockUnits';
 
@@ -74,7 +79,7 @@ function clipOutcrops(outcrops: Outcrop[], bounds: BoundingBox): ClippedOutcrop[
   ]);
   const candidates = outcrops
     .map((outcrop) => ({ ...outcrop, box: calculateRingBounds(outcrop.rings[0]) }))
-    .filter(({ box }) => box[0] < east && box[2] > west && box[1] < north && box[3] > south)
+    .filter(({ box }) => intersectsBounds(box, bounds))
     .map((outcrop) => ({
       ...outcrop,
       areaM2: calculatePolygonAreaM2(outcrop.rings),

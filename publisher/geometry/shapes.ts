@@ -73,3 +73,9 @@ export function calculateLongestSideM([west, south, east, north]: BoundingBox): 
     (north - south) * METRES_PER_DEGREE_OF_LATITUDE,
   );
 }
+
+export function intersectsBounds(first: BoundingBox, second: BoundingBox): boolean {
+  return (
+    first[0] <= second[2] && first[2] >= second[0] && first[1] <= second[3] && first[3] >= second[1]
+  );
+}

@@ -2,13 +2,11 @@ import maplibreContour from 'maplibre-contour';
 
 import { createTileRaster, sampleRaster, type TerrainModel } from '../terrain/terrainModel';
 import type { TileId } from './tileCoverage';
-
-type TileLine = [x: number, y: number][];
+import { createTileLine, type TileLine } from './tileLine';
 
 export interface Contour {
   heightM: number;
   isIndex: boolean;
-  /** In tile units. */
   lines: TileLine[];
 }
 
@@ -25,15 +23,6 @@ const GRID_SIZE = SAMPLES_PER_TILE + 2 * BUFFER_SAMPLES;
 const MIN_RING_POINT_COUNT = 8;
 /** Keeps level ground at exactly a contour's height from being traced as noise. */
 const THRESHOLD_OFFSET_M = 0.01;
-
-/** `coordinates` alternates x and y. */
-function createLine(coordinates: number[], offset: number): TileLine {
-  const line: TileLine = [];
-  for (let index = 0; index < coordinates.length; index += 2) {
-    line.push([coordinates[index] + offset, coordinates[index + 1] + offset]);
-  }
-  return line;
-}
 
 function isSpeck(line: TileLine): boolean {
   const [[startX, startY], [endX, endY]] = [line[0], line[line.length - 1]];
@@ -61,7 +50,7 @@ export function traceContours(terrain: TerrainModel, tile: TileId, tileExtent: n
       heightM: Number(heightText),
       isIndex: Number(heightText) % INDEX_INTERVAL_M === 0,
       lines: isolines
-        .map((coordinates) => createLine(coordinates, originOffset))
+        .map((coordinates) => createTileLine(coordinates, originOffset))
         .filter((line) => !isSpeck(line)),
     }))
     .filter(({ heightM, lines }) => heightM > 0 && lines.length > 0);

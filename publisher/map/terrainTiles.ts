@@ -11,6 +11,8 @@ const TERRARIUM_UNITS_PER_METRE = 256;
 /** Rounded heights compress well, and these steps are too slight to show as terraces. */
 const OVERZOOMED_HEIGHT_STEP_M = 1 / 8;
 const OVERVIEW_HEIGHT_STEP_M = 1 / 4;
+/** The default level of 6 takes half as long again, to save 5% of the bytes. */
+const PNG_OPTIONS = { adaptiveFiltering: true, compressionLevel: 4 };
 
 const PROBE_SIZE_PX = 32;
 /** The relief takes about this much of a tile to fade out beyond the data. */
@@ -33,7 +35,7 @@ function encodeTile(terrain: TerrainModel, tile: TileId): Promise<Buffer> {
     pixels[index * 3 + 2] = value;
   }
   const raw = { width: TERRAIN_TILE_SIZE_PX, height: TERRAIN_TILE_SIZE_PX, channels: 3 } as const;
-  return sharp(pixels, { raw }).png({ adaptiveFiltering: true }).toBuffer();
+  return sharp(pixels, { raw }).png(PNG_OPTIONS).toBuffer();
 }
 
 export async function createTerrainTiles(

@@ -114,13 +114,19 @@ export function calculateMapExtent(routePoints: LatLon[], routeIndex: RouteIndex
   };
 }
 
+/** Extended on each side by `bufferTiles` tile widths. */
+export function calculateTileBounds({ z, x, y }: TileId, bufferTiles = 0): BoundingBox {
+  const northWest = convertFromMercator((x - bufferTiles) / 2 ** z, (y - bufferTiles) / 2 ** z);
+  const southEast = convertFromMercator(
+    (x + 1 + bufferTiles) / 2 ** z,
+    (y + 1 + bufferTiles) / 2 ** z,
+  );
+  return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+}
+
 function indexTileBounds(tiles: TileId[]): Flatbush {
   const tree = new Flatbush(tiles.length);
-  for (const { z, x, y } of tiles) {
-    const northWest = convertFromMercator(x / 2 ** z, y / 2 ** z);
-    const southEast = convertFromMercator((x + 1) / 2 ** z, (y + 1) / 2 ** z);
-    tree.add(northWest.lon, southEast.lat, southEast.lon, northWest.lat);
-  }
+  tiles.forEach((tile) => tree.add(...calculateTileBounds(tile)));
   tree.finish();
   return tree;
 }

@@ -14,6 +14,9 @@ export interface TerrainSamples {
   hasData: Uint8Array;
 }
 
+/** Estimated ground is smooth and is most of an overview tile, so only every nth pixel is sampled. */
+const NO_DATA_STRIDE = 4;
+
 /** Averages each block of `factor` x `factor` cells, ignoring those without data. */
 export function downsampleGrid(grid: HeightGrid, factor: number): HeightGrid {
   const columnCount = Math.ceil(grid.columnCount / factor);
@@ -124,6 +127,13 @@ export function samplePyramid(
   );
 }
 
+function interpolateBetween(heightsM: Float32Array, startIndex: number, endIndex: number): void {
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const fraction = (index - startIndex) / (endIndex - startIndex);
+    heightsM[index] = heightsM[startIndex] + (heightsM[endIndex] - heightsM[startIndex]) * fraction;
+  }
+}
+
 /** Fills `samples` from the centres of equal steps along the line from `start` to `end`. */
 export function sampleLine(
   { grid, pyramid }: { grid: HeightGrid; pyramid: HeightGrid[] },
@@ -132,13 +142,16 @@ export function sampleLine(
   minLevel: number,
   { heightsM, hasData }: TerrainSamples,
 ): void {
+  let sampledIndex = 0;
   for (let index = 0; index < heightsM.length; index++) {
     const fraction = (index + 0.5) / heightsM.length;
     const x = startX + (endX - startX) * fraction;
     const y = startY + (endY - startY) * fraction;
     hasData[index] = hasDataAt(grid, x, y) ? 1 : 0;
-    heightsM[index] = hasData[index]
-      ? sampleLevel(pyramid, minLevel, x, y)
-      : samplePyramid(pyramid, x, y, minLevel);
+    if (hasData[index] || index % NO_DATA_STRIDE === 0 || index === heightsM.length - 1) {
+      heightsM[index] = samplePyramid(pyramid, x, y, minLevel);
+      interpolateBetween(heightsM, sampledIndex, index);
+      sampledIndex = index;
+    }
   }
 }
