@@ -12,8 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useServices } from '@/context/services/ServicesContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
+import { useBackButton } from '@/hooks/navigation/useBackButton';
 
 import { SheetHandle } from './SheetHandle';
 
@@ -43,21 +43,23 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors, floatingShadow } = useTheme();
-  const { appLifecycle } = useServices();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
+  useBackButton(() => modalRef.current?.dismiss());
+
   useEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
-    modalRef.current?.present();
-    const releaseBackButton = appLifecycle.interceptBackButton(() => modalRef.current?.dismiss());
+    modal?.present();
     return () => {
       isMountedRef.current = false;
-      releaseBackButton();
+      // The library leaves a sheet on screen if it is unmounted before it has started to open.
+      modal?.dismiss();
     };
-  }, [appLifecycle]);
+  }, []);
 
   // The library also reports the end of the animation that follows unmounting. By then the
   // caller may have opened another sheet, which `onClose` would close.
@@ -83,7 +85,11 @@ export function Sheet({
       handleComponent={SheetHandle}
       backgroundStyle={[
         styles.background,
-        { backgroundColor: colors.floating, boxShadow: floatingShadow },
+        {
+          backgroundColor: colors.floating,
+          borderColor: colors.separator,
+          boxShadow: floatingShadow,
+        },
       ]}
     >
       <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}>
@@ -124,7 +130,12 @@ function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): R
 export const SHEET_CLOSE_BUTTON_CLEARANCE = 52;
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg, borderRadius: 0 },
+  background: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    borderRadius: 0,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   title: { paddingVertical: 7, paddingRight: SHEET_CLOSE_BUTTON_CLEARANCE },
   closeButton: { position: 'absolute', top: 0, right: SPACING.lg },
