@@ -84,12 +84,14 @@ function PeriodLink({ rockUnit, onPress }: PeriodLinkProps): ReactNode {
       onPress={() => onPress(period.id)}
       style={styles.periodLink}
     >
-      <View>
-        <PeriodBadge period={period} />
+      <View style={styles.age}>
+        <View>
+          <PeriodBadge period={period} />
+        </View>
+        <AppText variant="caption" color="secondaryText" style={styles.ageRange}>
+          {ageRange}
+        </AppText>
       </View>
-      <AppText variant="caption" color="secondaryText" style={styles.ageRange}>
-        {ageRange}
-      </AppText>
       <Icon name="chevron-right" size={20} color={colors.secondaryText} />
     </TouchTarget>
   );
@@ -106,5 +108,14 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   lithology: { marginTop: SPACING.sm },
   periodLink: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  age: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
   ageRange: { flexShrink: 1 },
 });

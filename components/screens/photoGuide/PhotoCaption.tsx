@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/text/textStyles';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { getCompassPoint } from '@/utils/geodesy/bearing';
 import { splitCaption } from '@/utils/photoGuide/caption';
@@ -20,11 +21,12 @@ interface PhotoCaptionProps {
 export function PhotoCaption({ photo, isFinish, isShort }: PhotoCaptionProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { heading, body } = splitCaption(photo.caption);
   const direction = t(`compass.${getCompassPoint(photo.bearingDeg)}`);
   const defaultHeading = isFinish ? t('photoGuide.finish') : t('photoGuide.head', { direction });
   return (
-    <View style={styles.caption}>
+    <View style={[styles.caption, { flex: fontScale }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <AppText variant={isShort ? 'heading' : 'title'} role="heading" aria-live="polite">
           {heading || defaultHeading}
@@ -41,7 +43,7 @@ export function PhotoCaption({ photo, isFinish, isShort }: PhotoCaptionProps): R
 }
 
 const styles = StyleSheet.create({
-  caption: { flex: 1, minHeight: 118 },
+  caption: { minHeight: 118 },
   fade: {
     position: 'absolute',
     right: 0,

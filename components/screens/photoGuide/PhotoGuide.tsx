@@ -23,7 +23,7 @@ import { PhotoPager } from './PhotoPager';
 import { PhotoRockCard } from './PhotoRockCard';
 import { PhotoScrubber } from './PhotoScrubber';
 
-/** Below this window height, the caption and cards shrink to leave room for the photo. */
+/** The window height, divided by the font scale, below which the caption and cards shrink. */
 const MIN_REGULAR_WINDOW_HEIGHT = 720;
 
 interface PhotoGuideProps {
@@ -36,7 +36,8 @@ interface PhotoGuideProps {
 export function PhotoGuide({ walk, isOnTrail, onOpenRock }: PhotoGuideProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const isShort = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isShort = windowHeight / fontScale < MIN_REGULAR_WINDOW_HEIGHT;
   const { walkId } = walk.manifest.details;
   const { index, isFollowing, browseTo, resumeFollowing } = usePhotoSelection(walkId, isOnTrail);
   const [isMapExpanded, setIsMapExpanded] = useState(false);

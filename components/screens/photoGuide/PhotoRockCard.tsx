@@ -40,7 +40,9 @@ export function PhotoRockCard({ rockUnit, isShort, onOpen }: PhotoRockCardProps)
 
   const period = findRockPeriod(rockUnit);
   const ageMa = calculateMidpointAgeMa(rockUnit);
-  const isDense = isShort || fontScale > 1;
+  const age = t('timescale.age', { age: formatRoundedMa(ageMa) });
+  const hasLargeText = fontScale > 1;
+  const isDense = isShort || hasLargeText;
   return (
     <TouchTarget
       aria-label={t('photoGuide.rockLabel', {
@@ -61,9 +63,9 @@ export function PhotoRockCard({ rockUnit, isShort, onOpen }: PhotoRockCardProps)
           {rockUnit.name}
         </AppText>
         <View style={styles.age}>
-          <PeriodBadge period={period} />
+          {!hasLargeText && <PeriodBadge period={period} />}
           <AppText variant="caption" color="secondaryText" isCompact numberOfLines={1}>
-            {t('timescale.age', { age: formatRoundedMa(ageMa) })}
+            {hasLargeText ? `${age} · ${period.name}` : age}
           </AppText>
         </View>
       </View>

@@ -65,21 +65,23 @@ export function TimescaleScreen({ periodId }: { periodId?: string }): ReactEleme
         onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
         style={styles.body}
       >
-        <TimescaleChart
-          marker={marker}
-          selectedInterval={selectedInterval}
-          scrollTarget={scrollTarget}
-          visibleHeight={Math.max(0, bodyHeight - coveredHeight)}
-          coveredHeight={coveredHeight}
-          onPressInterval={(interval) =>
-            interval === selectedInterval ? clearSelection() : selectInterval(interval)
-          }
-        >
-          <AppText variant="caption" color="secondaryText">
-            {t('timescale.scaleNote')}
-          </AppText>
-          {!selectedInterval && <SourcesLink />}
-        </TimescaleChart>
+        <View aria-hidden={isExpanded} style={styles.body}>
+          <TimescaleChart
+            marker={marker}
+            selectedInterval={selectedInterval}
+            scrollTarget={scrollTarget}
+            visibleHeight={Math.max(0, bodyHeight - coveredHeight)}
+            coveredHeight={coveredHeight}
+            onPressInterval={(interval) =>
+              interval === selectedInterval ? clearSelection() : selectInterval(interval)
+            }
+          >
+            <AppText variant="caption" color="secondaryText">
+              {t('timescale.scaleNote')}
+            </AppText>
+            {!selectedInterval && <SourcesLink />}
+          </TimescaleChart>
+        </View>
         {selectedInterval && (
           <PeriodSheet
             interval={selectedInterval}

@@ -5,10 +5,13 @@ import { DATA_FILES } from '@/utils/walkPackage/packageLayout';
 const BIRMINGHAM = { lat: 52.4796, lon: -1.9026 };
 const MAIN_SCREEN = { isMainScreen: true };
 
-async function swipeToNextPhoto({ page }: PreviewDriver): Promise<void> {
-  await page.mouse.move(340, 300);
+async function swipeToNextPhoto(driver: PreviewDriver): Promise<void> {
+  const { page } = driver;
+  // Hovering waits for the layout to settle after the viewport has changed size.
+  await driver.getControl('Enlarge the photo').hover();
+  await page.mouse.move(300, 300);
   await page.mouse.down();
-  await page.mouse.move(60, 300, { steps: 6 });
+  await page.mouse.move(20, 300, { steps: 6 });
   await page.mouse.up();
 }
 
@@ -45,6 +48,9 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.setWalker({ fixedPosition: BIRMINGHAM });
     await driver.getText('No photo nearby').waitFor();
     await captureState('nothing-nearby');
+    await driver.setDeviceAndResume({ permission: 'denied' });
+    await driver.getText(/^No precise location/).waitFor();
+    await captureState('location-off');
   },
 
   async virtual(driver, captureState) {
@@ -60,6 +66,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await scrubber.click({ position: { x: width - 0.1, y: height / 2 } });
     await captureState('last-photo');
     await driver.press('Enlarge the photo');
+    await captureState('enlarged', MAIN_SCREEN);
     await driver.press('Zoom in');
     await captureState('zoomed');
   },

@@ -58,7 +58,13 @@ export function IntervalRow({
       )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" isCompact numberOfLines={1} style={{ color }}>
+          <AppText
+            variant="bodyStrong"
+            isCompact
+            numberOfLines={1}
+            adjustsFontSizeToFit={hasMarker}
+            style={{ color }}
+          >
             {interval.name}
           </AppText>
           {!hasMarker && (

@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
@@ -13,8 +13,8 @@ import { SheetHandle } from '@/components/modals/SheetHandle';
 import { AppText } from '@/components/text/AppText';
 import { RADIUS, SPACING } from '@/constants/layout';
 import type { TimeInterval } from '@/constants/timescale/intervals';
-import { useServices } from '@/context/services/ServicesContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
+import { useBackButton } from '@/hooks/navigation/useBackButton';
 import { useTimeSpanFormatters } from '@/hooks/timescale/useTimeSpanFormatters';
 import { getTimePeriod } from '@/utils/timescale/timePeriod';
 
@@ -46,13 +46,7 @@ export function PeriodSheet({
   const { colors, floatingShadow } = useTheme();
   const { formatSpan } = useTimeSpanFormatters();
   const insets = useSafeAreaInsets();
-  const { appLifecycle } = useServices();
-
-  const collapse = useEffectEvent(() => onExpandedChange(false));
-  useEffect(
-    () => (isExpanded ? appLifecycle.interceptBackButton(() => collapse()) : undefined),
-    [appLifecycle, isExpanded],
-  );
+  useBackButton(() => onExpandedChange(false), isExpanded);
 
   return (
     <BottomSheet
