@@ -1,5 +1,6 @@
 import { useCatalogueEntry } from '@/hooks/catalogue/useCatalogueEntry';
 import { useInstalledWalk } from '@/hooks/walks/useInstalledWalks';
+import { hasMissingFiles } from '@/utils/download/libraryStore';
 import { getWalkStatus, type WalkStatus } from '@/utils/download/walkStatus';
 
 import { useLibraryState } from './useLibraryState';
@@ -9,5 +10,6 @@ export function useWalkStatus(walkId: string): WalkStatus {
   const job = useLibraryState(({ jobs }) => jobs.get(walkId));
   const installedVersion = useInstalledWalk(walkId)?.installedVersion;
   const catalogueVersion = useCatalogueEntry(walkId)?.version;
-  return getWalkStatus({ job, installedVersion, catalogueVersion });
+  const isIncomplete = useLibraryState((state) => hasMissingFiles(state, walkId));
+  return getWalkStatus({ job, installedVersion, catalogueVersion, isIncomplete });
 }

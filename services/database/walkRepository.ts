@@ -22,7 +22,9 @@ interface LocalWalkRow {
 }
 
 const failureReasonSchema = z.enum(FAILURE_REASONS).catch('interrupted');
-const storedManifestSchema = manifestSchema.pick({ details: true, credits: true });
+const storedManifestSchema = manifestSchema
+  .pick({ details: true, credits: true })
+  .extend({ childNames: z.array(z.string()).default([]) });
 
 function parseInstalledWalk(row: LocalWalkRow): InstalledWalk {
   return {
@@ -68,7 +70,7 @@ export function saveInstalledWalk(database: AppDatabase, walk: InstalledWalk): P
       walk.bytesOnDisk,
       walk.downloadedAt,
       walk.directory,
-      JSON.stringify({ details: walk.details, credits: walk.credits }),
+      JSON.stringify({ details: walk.details, credits: walk.credits, childNames: walk.childNames }),
     ],
   );
 }

@@ -214,6 +214,20 @@ describe('a walk whose files have gone', () => {
     expect(await screen.findByText('Downloaded')).toBeOnTheScreen();
   });
 
+  test('in part offers Retry, and still opens', async () => {
+    const phone = await launchWithWalk();
+    screen.unmount();
+    const [directoryName] = await phone.fileStore.listDirectory('walks');
+    await phone.fileStore.remove(`walks/${directoryName}/photos`);
+    await launchApp(phone);
+
+    await press(/^Beacon Ridge.*Files missing$/);
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    await press('Start walk');
+
+    expect(await screen.findByTestId('map')).toBeOnTheScreen();
+  });
+
   test('while the app runs offers Download again, and then opens', async () => {
     const phone = await launchWithWalk();
     await press('Back');

@@ -1,7 +1,11 @@
 import { listLocalWalks } from '@/services/database/walkRepository';
+import { hasMissingFiles } from '@/utils/download/libraryStore';
 
 import {
   createLibraryHarness,
+  flushPromises,
+  getExpectedFileSizes,
+  getFileSizes,
   getInstalledWalk,
   getJob,
   runDownload,
@@ -57,6 +61,31 @@ test('a walk that has lost a data file is failed, and its other files are remove
 
   expect(getJob(await launchLibrary())).toEqual(FILES_MISSING);
   expect(listFiles()).toEqual([]);
+});
+
+test.each(['tiles', 'photos', 'glyphs', 'cover.webp'])(
+  'a walk that has lost %s stays installed, with files missing',
+  async (name) => {
+    const { launchLibrary, installedWalk, fileStore } = await createHarnessWithWalk();
+    await fileStore.remove(`${installedWalk.directory}/${name}`);
+
+    const library = await launchLibrary();
+
+    expect(getInstalledWalk(library)).toEqual(installedWalk);
+    expect(hasMissingFiles(library.store.getState(), WALK_ID)).toBe(true);
+  },
+);
+
+test('downloading the same version again restores a lost directory, even while the walk is open', async () => {
+  const harness = await createHarnessWithWalk();
+  await harness.fileStore.remove(`${harness.installedWalk.directory}/tiles`);
+  const library = await harness.launchLibrary();
+  library.openWalk(WALK_ID);
+  await flushPromises();
+
+  await runDownload(library, harness.publishWalk());
+
+  expect(getFileSizes(harness)).toEqual(getExpectedFileSizes([getInstalledWalk(library)!]));
 });
 
 test('a damaged row fails its own walk only', async () => {

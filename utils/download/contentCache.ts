@@ -70,8 +70,9 @@ export function createContentCache(fileStore: FileStore, store: LibraryStore): C
     const openedWalk = openWalks.get(walkId);
     const installedWalk = findInstalledWalk(state, walkId);
     if (installedWalk && openedWalk?.directory === directory) {
-      if (state.contents.get(walkId)?.status === 'ready') return;
-      // Nothing shows the old version, so the callers move to the new one.
+      const isComplete = !state.incompleteDirectories.includes(directory);
+      if (isComplete && state.contents.get(walkId)?.status === 'ready') return;
+      // The old copy is still loading or has lost files, so the callers move to the new one.
       openedWalk.directory = installedWalk.directory;
       void loadContent(walkId, openedWalk);
     }

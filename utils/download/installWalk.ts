@@ -92,6 +92,7 @@ async function unpackWalk(
     bytesOnDisk: unpackedBytes,
     downloadedAt: new Date().toISOString(),
     directory,
+    childNames: await fileStore.listDirectory(directory),
     details,
     credits,
   };

@@ -6,13 +6,19 @@ import type { LibraryState } from './libraryStore';
 import type { DownloadJob, FailureReason, InstalledWalk, InstallServices } from './types';
 import { discardPath, STAGING_DIRECTORY, WALKS_DIRECTORY } from './walkFiles';
 
-async function hasLostFiles(fileStore: FileStore, { directory }: InstalledWalk): Promise<boolean> {
+const DATA_FILE_NAMES = Object.values(DATA_FILES);
+
+/** Looks at direct children only, so that the launch costs one listing for each walk. */
+async function listMissingNames(
+  fileStore: FileStore,
+  { directory, childNames }: InstalledWalk,
+): Promise<string[]> {
   try {
-    const fileNames = await fileStore.listDirectory(directory);
-    return Object.values(DATA_FILES).some((fileName) => !fileNames.includes(fileName));
+    const presentNames = await fileStore.listDirectory(directory);
+    return [...DATA_FILE_NAMES, ...childNames].filter((name) => !presentNames.includes(name));
   } catch {
     // A read error proves nothing, and a walker without signal could not download the walk again.
-    return false;
+    return [];
   }
 }
 
@@ -26,14 +32,17 @@ async function removeOrphans(fileStore: FileStore, installedWalks: InstalledWalk
 }
 
 /**
- * Launch recovery: fails the installs that a kill interrupted and the walks whose files have gone,
+ * Launch recovery: fails the installs that a kill interrupted and the walks that lost a data file,
  * and removes every file that no row refers to. Rejects only when the database cannot be read.
  */
 export async function restoreLibrary({
   database,
   fileStore,
-}: InstallServices): Promise<Pick<LibraryState, 'installedWalks' | 'jobs'>> {
+}: InstallServices): Promise<
+  Pick<LibraryState, 'installedWalks' | 'incompleteDirectories' | 'jobs'>
+> {
   const installedWalks: InstalledWalk[] = [];
+  const incompleteDirectories: string[] = [];
   const jobs = new Map<string, DownloadJob>();
 
   async function failWalk(walkId: string, failureReason: FailureReason): Promise<void> {
@@ -42,17 +51,25 @@ export async function restoreLibrary({
     await saveFailedWalk(database, walkId, failureReason).catch(() => undefined);
   }
 
+  async function restoreWalk(installedWalk: InstalledWalk): Promise<void> {
+    const missingNames = await listMissingNames(fileStore, installedWalk);
+    if (missingNames.some((name) => DATA_FILE_NAMES.includes(name))) {
+      return failWalk(installedWalk.walkId, 'filesMissing');
+    }
+    // The route still opens without its tiles or photos, which may be all that a walker has.
+    installedWalks.push(installedWalk);
+    if (missingNames.length > 0) incompleteDirectories.push(installedWalk.directory);
+  }
+
   for (const localWalk of await listLocalWalks(database)) {
     if (localWalk.status === 'downloading') {
       await failWalk(localWalk.walkId, 'interrupted');
     } else if (localWalk.status === 'failed') {
       await failWalk(localWalk.walkId, localWalk.failureReason);
-    } else if (await hasLostFiles(fileStore, localWalk.installedWalk)) {
-      await failWalk(localWalk.walkId, 'filesMissing');
     } else {
-      installedWalks.push(localWalk.installedWalk);
+      await restoreWalk(localWalk.installedWalk);
     }
   }
   await removeOrphans(fileStore, installedWalks);
-  return { installedWalks, jobs };
+  return { installedWalks, incompleteDirectories, jobs };
 }

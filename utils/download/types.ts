@@ -20,6 +20,8 @@ export interface InstalledWalk {
   downloadedAt: string;
   /** Relative to the file store. */
   directory: string;
+  /** The files and directories that were installed directly in `directory`. */
+  childNames: string[];
   details: WalkDetails;
   credits: string[];
 }

@@ -16,6 +16,8 @@ interface WalkStatusInputs {
   installedVersion?: number;
   /** Undefined when the walk has left the catalogue. */
   catalogueVersion?: number;
+  /** Of the installed copy. */
+  isIncomplete?: boolean;
 }
 
 export function isUpdateAvailable({
@@ -28,14 +30,18 @@ export function isUpdateAvailable({
 
 /** Derives a walk's badge and its download action. */
 export function getWalkStatus(inputs: WalkStatusInputs): WalkStatus {
-  const { job, installedVersion, catalogueVersion } = inputs;
+  const { job, installedVersion, catalogueVersion, isIncomplete } = inputs;
   const isInstalled = installedVersion !== undefined;
   const isListed = catalogueVersion !== undefined;
 
   if (job && job.phase !== 'failed') return { kind: job.phase, action: 'cancel' };
   if (job && isListed) {
     const { failureReason } = job;
-    return { kind: isInstalled ? 'updateFailed' : 'failed', action: 'retry', failureReason };
+    const isUpdate = isInstalled && !isIncomplete;
+    return { kind: isUpdate ? 'updateFailed' : 'failed', action: 'retry', failureReason };
+  }
+  if (isIncomplete) {
+    return { kind: 'failed', action: isListed ? 'retry' : null, failureReason: 'filesMissing' };
   }
   if (isUpdateAvailable(inputs)) return { kind: 'updateAvailable', action: 'update' };
   if (isInstalled) return { kind: 'downloaded', action: null };

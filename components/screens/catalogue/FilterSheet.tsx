@@ -54,7 +54,7 @@ export function FilterSheet({ title, options, onClose }: FilterSheetProps): Reac
                 />
               }
               trailing={
-                <AppText variant="detail" color="secondaryText">
+                <AppText variant="detail" color="secondaryText" isCompact>
                   {t('catalogue.filters.walkCount', { count: option.walkCount })}
                 </AppText>
               }

@@ -78,7 +78,10 @@ function RouteEnd({ label, position }: { label: string; position: LatLon }): Rea
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    // With large text the outline moves below the grid references, which must not break.
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.sm,
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
@@ -86,5 +89,5 @@ const styles = StyleSheet.create({
   },
   tile: { padding: SPACING.sm, borderRadius: RADIUS.sm },
   expandIcon: { position: 'absolute', top: 6, right: 6, padding: 5, borderRadius: RADIUS.pill },
-  ends: { flex: 1, gap: SPACING.md },
+  ends: { flexGrow: 1, flexShrink: 1, gap: SPACING.md },
 });

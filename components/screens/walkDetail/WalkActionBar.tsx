@@ -13,10 +13,13 @@ import { useFormatters } from '@/hooks/format/useFormatters';
 import type { WalkListing } from '@/utils/catalogue/walkListings';
 import type { CatalogueEntry } from '@/utils/walkPackage/catalogueSchema';
 
+import { useHasLargeText } from './useHasLargeText';
+
 /** The walk's two actions once it is downloaded, and until then what happens next. */
 export function WalkActionBar({ listing }: { listing: WalkListing }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { details, entry, installedWalk } = listing;
   const { walkId } = details;
 
@@ -28,13 +31,13 @@ export function WalkActionBar({ listing }: { listing: WalkListing }): ReactEleme
         <>
           <Button
             variant="secondary"
-            icon="image-multiple-outline"
+            icon={hasLargeText ? undefined : 'image-multiple-outline'}
             label={t('walkDetail.virtualWalk')}
             onPress={() => navigation.navigate('PhotoGuide', { walkId, mode: 'virtual' })}
             style={styles.button}
           />
           <Button
-            icon="navigation"
+            icon={hasLargeText ? undefined : 'navigation'}
             label={t('walkDetail.startWalk')}
             onPress={() => navigation.navigate('RouteMap', { walkId })}
             style={styles.button}

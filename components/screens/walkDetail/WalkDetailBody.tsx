@@ -25,11 +25,9 @@ export function WalkDetailBody({ listing }: { listing: WalkListing }): ReactElem
 
   return (
     <>
-      <WalkHeadline details={details} />
-      <DownloadNotice
-        listing={listing}
-        isUnreadable={isInstalled && content.status === 'missing'}
-      />
+      <WalkHeadline details={details}>
+        <DownloadNotice listing={listing} />
+      </WalkHeadline>
       {details.summary ? <AppText>{details.summary}</AppText> : null}
       {details.notice ? <WalkNotice text={details.notice} /> : null}
       {details.rockProfile.rocks.length > 0 && <RockSection profile={details.rockProfile} />}

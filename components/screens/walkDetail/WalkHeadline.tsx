@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,16 +9,29 @@ import { useFormatters } from '@/hooks/format/useFormatters';
 import { formatNumber } from '@/utils/format/quantities';
 import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
 
-/** The title and the row of figures. */
-export function WalkHeadline({ details }: { details: WalkDetails }): ReactElement {
+import { useHasLargeText } from './useHasLargeText';
+
+interface WalkHeadlineProps extends PropsWithChildren {
+  details: WalkDetails;
+}
+
+/** The title and the figures. `children` go between them, where a small phone still shows them. */
+export function WalkHeadline({ details, children }: WalkHeadlineProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength, formatAlternateLength, formatHours, formatHeight } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const lengthM = details.distanceKm * 1000;
   const subtitle = [
     details.region,
     t(details.isCircular ? 'walk.circular' : 'walk.linear'),
     t(`walk.difficulty.${details.difficulty}`),
   ].join(' · ');
+  const figures = [
+    { ...formatLength(lengthM), label: formatAlternateLength(lengthM).text },
+    { ...formatHours(details.estHours), label: t('walkDetail.figures.walking') },
+    { ...formatHeight(details.ascentM), label: t('walkDetail.figures.ascent') },
+    { value: formatNumber(details.photoCount), label: t('walkDetail.figures.photos') },
+  ];
 
   return (
     <View style={styles.headline}>
@@ -30,11 +43,13 @@ export function WalkHeadline({ details }: { details: WalkDetails }): ReactElemen
           {subtitle}
         </AppText>
       </View>
+      {children}
       <View style={styles.figures}>
-        <Figure {...formatLength(lengthM)} label={formatAlternateLength(lengthM).text} />
-        <Figure {...formatHours(details.estHours)} label={t('walkDetail.figures.walking')} />
-        <Figure {...formatHeight(details.ascentM)} label={t('walkDetail.figures.ascent')} />
-        <Figure value={formatNumber(details.photoCount)} label={t('walkDetail.figures.photos')} />
+        {figures.map((figure) => (
+          <View key={figure.label} style={hasLargeText && styles.halfWidth}>
+            <Figure {...figure} />
+          </View>
+        ))}
       </View>
     </View>
   );
@@ -49,4 +64,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.md,
   },
+  halfWidth: { minWidth: '45%' },
 });

@@ -1,5 +1,30 @@
+import type { PreviewDriver } from '@/dev/screenshots/PreviewDriver';
 import { DAY_WALK_TITLE, LONG_TRAIL_TITLE, type Scenario } from '@/dev/screenshots/scenario';
 import { DEFAULT_FREE_BYTES } from '@/dev/simulator/simulatedDevice';
+
+/** Damages the stored walks behind the app's back, and relaunches it. */
+async function damageStoredFiles(
+  driver: PreviewDriver,
+  pathPart: string,
+  damage: 'remove' | 'empty',
+): Promise<void> {
+  await driver.page.evaluate(
+    `new Promise((resolve) => {
+      indexedDB.open('trilobite-way-files').onsuccess = ({ target: { result: database } }) => {
+        const transaction = database.transaction('files', 'readwrite');
+        const store = transaction.objectStore('files');
+        store.getAllKeys().onsuccess = ({ target: { result: paths } }) => {
+          for (const path of paths.filter((path) => path.includes('${pathPart}'))) {
+            if (${damage === 'remove'}) store.delete(path);
+            else store.put({ path, blob: new Blob() });
+          }
+        };
+        transaction.oncomplete = () => resolve();
+      };
+    })`,
+  );
+  await driver.relaunch();
+}
 
 export const SCENARIOS: Record<string, Scenario> = {
   async install(driver, captureState) {
@@ -48,6 +73,28 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Update');
     await driver.getControl('Retry').waitFor();
     await captureState('update-failed', { isMainScreen: true });
+  },
+
+  async openSession(driver, captureState) {
+    await driver.startWalk(DAY_WALK_TITLE);
+    await driver.press('Record');
+    await driver.getControl('Pause').waitFor();
+    await driver.press('Back');
+    await driver.press('Delete walk');
+    await captureState('open-session-delete-dialog', { isMainScreen: true });
+  },
+
+  async missingFiles(driver, captureState) {
+    await driver.downloadWalk(DAY_WALK_TITLE);
+    await damageStoredFiles(driver, 'route.json', 'empty');
+    await driver.openWalk(DAY_WALK_TITLE);
+    await captureState('unreadable');
+    await driver.press('Start walk');
+    await captureState('unreadable-map', { isMainScreen: true });
+
+    await damageStoredFiles(driver, '/tiles/', 'remove');
+    await driver.openWalk(DAY_WALK_TITLE);
+    await captureState('files-missing');
   },
 
   async waiting(driver, captureState) {

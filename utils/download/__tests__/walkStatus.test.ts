@@ -27,3 +27,13 @@ test.each<[DownloadJob | undefined, number | undefined, number | undefined, stri
     });
   },
 );
+
+test.each<[string, DownloadJob | undefined, number | undefined, string, string | null]>([
+  ['offers Retry', undefined, 1, 'filesMissing', 'retry'],
+  ['is not reported as a failed update', FAILED, 1, 'transferFailed', 'retry'],
+  ['has no action after leaving the catalogue', undefined, undefined, 'filesMissing', null],
+])('an incomplete copy %s', (_, job, catalogueVersion, failureReason, action) => {
+  const status = getWalkStatus({ job, installedVersion: 1, catalogueVersion, isIncomplete: true });
+
+  expect(status).toEqual({ kind: 'failed', failureReason, action });
+});
