@@ -17,7 +17,7 @@ interface CatalogueContextValue {
   catalogue: Catalogue | null;
   /** True while there is no catalogue and one may still arrive. */
   isLoading: boolean;
-  /** True when the latest request failed. */
+  /** True when the last completed request failed. */
   isOffline: boolean;
   /** Never rejects. */
   refreshCatalogue(): Promise<unknown>;
@@ -41,7 +41,7 @@ function CatalogueQueries({ children }: PropsWithChildren): ReactElement {
     queryKey: ['cachedCatalogue'],
     queryFn: () => loadCachedCatalogue(keyValueStore),
   });
-  const { data, isPending, isError, refetch } = useQuery({
+  const { data, isPending, isSuccess, errorUpdateCount, refetch } = useQuery({
     queryKey: ['catalogue'],
     queryFn: () => fetchCatalogue(catalogueApi, keyValueStore),
   });
@@ -57,10 +57,10 @@ function CatalogueQueries({ children }: PropsWithChildren): ReactElement {
 
   const catalogue = data ?? cachedQuery.data ?? null;
   const isLoading = !catalogue && (isPending || cachedQuery.isPending);
+  // Not `isError`, which a query without data clears for the duration of each retry.
+  const isOffline = !isSuccess && errorUpdateCount > 0;
   return (
-    <CatalogueContext
-      value={{ catalogue, isLoading, isOffline: isError, refreshCatalogue: refetch }}
-    >
+    <CatalogueContext value={{ catalogue, isLoading, isOffline, refreshCatalogue: refetch }}>
       {children}
     </CatalogueContext>
   );

@@ -142,6 +142,18 @@ describe('the saved list', () => {
     expect(getListedTitles()).toHaveLength(3);
   });
 
+  test('keeps its banner while a retry is unanswered', async () => {
+    const phone = await launchCatalogue();
+    const fetchText = jest.spyOn(phone.adapters.catalogueApi, 'fetchCatalogueText');
+    fetchText.mockRejectedValueOnce(new Error('timeout')).mockReturnValue(new Promise(() => {}));
+    await relaunchApp(phone);
+    await screen.findByText(OFFLINE_BANNER);
+
+    await press('Retry');
+
+    expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+  });
+
   test.each([
     ['a Wi-Fi login page', { body: '<html>Sign in</html>' }],
     ['status 500', { status: 500 }],
