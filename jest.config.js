@@ -63,10 +63,7 @@ const nodeProject = {
 const logicProject = {
   ...nodeProject,
   displayName: 'logic',
-  testMatch: [
-    ...getUnitTestPatterns(LOGIC_DIRECTORIES),
-    '<rootDir>/test/{faults,upgrade}/*.test.ts',
-  ],
+  testMatch: [...getUnitTestPatterns(LOGIC_DIRECTORIES), '<rootDir>/test/faults/*.test.ts'],
 };
 
 const referenceProject = {

@@ -1,6 +1,6 @@
 import type { CameraFacing } from '@/services/SelfieCamera';
 
-export const TEST_PICTURE_SIZE = { width: 900, height: 1200 };
+const TEST_PICTURE_SIZE = { width: 900, height: 1200 };
 
 const LANDSCAPE = `
   <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#7db4de"/><stop offset=".55" stop-color="#e9f1ea"/></linearGradient>

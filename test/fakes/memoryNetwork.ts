@@ -5,7 +5,7 @@ import type { FileStore } from '@/services/FileStore';
 
 import { getDeliveredBytes, type TestHost } from './testHost';
 
-export const TEST_CATALOGUE_URL = 'https://walks.example/catalogue.json';
+const TEST_CATALOGUE_URL = 'https://walks.example/catalogue.json';
 
 export type TestNetwork = Pick<DeviceAdapters, 'catalogueApi' | 'packageDownloader'>;
 
