@@ -58,6 +58,17 @@ test('GeoJSON property names may be in any case', async () => {
   ]);
 });
 
+test('a GeoJSON syntax error names the last good feature', async () => {
+  const features = ['Alveley', 'Highley'].map((name) =>
+    createFeature({ kind: 'mine', name }, 'Point', [-2.34, 52.11]),
+  );
+  const { errors } = await readTestSource({
+    'history.geojson': formatGeoJson(features).replace('"Highley"', '"Highley",'),
+  });
+
+  expect(errors).toEqual([expect.stringContaining('history.geojson, after feature 1: ')]);
+});
+
 test('an illustration id that is listed twice counts once', async () => {
   const { region } = await readTestSource({
     'rock-units.csv': 'id,name,ageTopMa,ageBaseMa,illustrationIds\nshale,Shale,420,430,sea sea',

@@ -157,7 +157,7 @@ export async function readGeoJson(
       log.addError({ path, part }, error.message);
     } else {
       log.addError(
-        { path },
+        { path, part: featureCount > 0 ? `after feature ${featureCount}` : undefined },
         `The file is not valid GeoJSON (${getErrorMessage(error)}). Export it again as GeoJSON in UTF-8.`,
       );
     }
