@@ -56,6 +56,19 @@ describe('before a download', () => {
     expect(screen.queryByText('Rocks along the way')).toBeNull();
   });
 
+  test('a walk without heights does not claim to be flat', async () => {
+    const { rockProfile } = createTestWalk();
+    await openWalkDetail({ ascentM: 0, rockProfile: { ...rockProfile, elevationsM: [0, 0] } });
+
+    expect(screen.getByLabelText('Ascent: —')).toBeOnTheScreen();
+  });
+
+  test('a walk without facilities explains its difficulty without a tap', async () => {
+    await openWalkDetail({ facilities: [], hasSelfies: false });
+
+    expect(screen.getByText(/^Gentle slopes/)).toBeOnTheScreen();
+  });
+
   test('a facility explains itself when tapped', async () => {
     await openWalkDetail();
 

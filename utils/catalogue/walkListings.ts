@@ -36,3 +36,8 @@ export function listWalks(
 export function hasStages({ details }: WalkListing): boolean {
   return details.stages.length > 0;
 }
+
+/** A walk that was published without heights has a profile of zeros, and an unknown ascent. */
+export function hasElevations({ rockProfile }: WalkDetails): boolean {
+  return rockProfile.elevationsM.some((elevationM) => elevationM !== 0);
+}

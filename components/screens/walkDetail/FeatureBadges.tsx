@@ -33,6 +33,16 @@ export function FeatureBadges({ details }: { details: WalkDetails }): ReactEleme
   const features: WalkFeature[] = [details.difficulty, ...details.facilities];
   const allFeatures: WalkFeature[] = details.hasSelfies ? [...features, 'selfies'] : features;
 
+  // A single badge would leave the row empty, so its meaning takes the row instead.
+  if (allFeatures.length === 1) {
+    return (
+      <Banner
+        icon={FEATURE_ICONS[details.difficulty]}
+        title={t(`walkDetail.features.${details.difficulty}.label`)}
+        message={t(`walkDetail.features.${details.difficulty}.text`)}
+      />
+    );
+  }
   return (
     <View style={styles.container}>
       <View style={styles.row}>

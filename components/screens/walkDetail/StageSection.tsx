@@ -69,7 +69,9 @@ function StageRow({ stage, stageNumber, onPress }: StageRowProps): ReactElement 
     subtitle: [
       formatLength(stage.endM - stage.startM).text,
       formatHours(stage.estHours).text,
-      t('walkDetail.stages.ascent', { height: formatHeight(stage.ascentM).text }),
+      ...(stage.ascentM > 0
+        ? [t('walkDetail.stages.ascent', { height: formatHeight(stage.ascentM).text })]
+        : []),
     ].join(' · '),
     leading: (
       <View style={[styles.number, { backgroundColor: colors.accentSurface }]}>

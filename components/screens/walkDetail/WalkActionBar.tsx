@@ -69,7 +69,7 @@ function DownloadHint({ entry }: { entry: CatalogueEntry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingHorizontal: SPACING.sm },
+  button: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACING.sm },
   hint: {
     flex: 1,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { AppText } from '@/components/text/AppText';
 import { Figure } from '@/components/text/Figure';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/format/useFormatters';
+import { hasElevations } from '@/utils/catalogue/walkListings';
 import { formatNumber } from '@/utils/format/quantities';
 import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
 
@@ -26,10 +27,13 @@ export function WalkHeadline({ details, children }: WalkHeadlineProps): ReactEle
     t(details.isCircular ? 'walk.circular' : 'walk.linear'),
     t(`walk.difficulty.${details.difficulty}`),
   ].join(' · ');
+  const ascent = hasElevations(details)
+    ? formatHeight(details.ascentM)
+    : { value: t('common.unavailable') };
   const figures = [
     { ...formatLength(lengthM), label: formatAlternateLength(lengthM).text },
     { ...formatHours(details.estHours), label: t('walkDetail.figures.walking') },
-    { ...formatHeight(details.ascentM), label: t('walkDetail.figures.ascent') },
+    { ...ascent, label: t('walkDetail.figures.ascent') },
     { value: formatNumber(details.photoCount), label: t('walkDetail.figures.photos') },
   ];
 
