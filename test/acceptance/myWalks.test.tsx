@@ -4,9 +4,11 @@ import { getMapProps } from '@/test/fakes/FakeMapRenderer';
 import { launchApp, launchOnRouteMap, press, walkTestRoute } from '@/test/support/appDriver';
 import { createTestPhone } from '@/test/support/testPhone';
 import {
+  finishSession,
   getDrawnTrackLines,
   launchWithSession,
   openMyWalks,
+  pressBackButton,
   recordTo,
 } from '@/test/support/trailDriver';
 
@@ -50,6 +52,30 @@ it('reads no track and no list again while points arrive', async () => {
   expect(querySpy.mock.calls.map(([sql]) => sql)).toEqual([
     expect.stringContaining('FROM sessions'),
   ]);
+});
+
+it('keeps the row and totals of a recording session up to date', async () => {
+  const phone = await launchOnRouteMap();
+  await recordTo(phone, 100);
+  await openMyWalks();
+
+  await walkTestRoute(phone, 200, 600, 100);
+
+  expect(screen.getByText(SESSION_ROW)).toHaveTextContent(/Recording$/);
+  expect(screen.getByLabelText('Walked: 0.6 km')).toBeOnTheScreen();
+});
+
+it('offers Retry when the sessions cannot be read', async () => {
+  const phone = await launchWithSession();
+  const querySpy = jest
+    .spyOn(phone.sqlDatabase, 'queryRows')
+    .mockRejectedValue(new Error('Locked'));
+  await openMyWalks();
+  querySpy.mockRestore();
+
+  await press('Retry');
+
+  expect(await screen.findByText(SESSION_ROW)).toBeOnTheScreen();
 });
 
 it('leads from a recording session back to its map', async () => {
@@ -105,6 +131,36 @@ describe('Session detail', () => {
     expect(screen.getByText('Aymestry Limestone')).toBeOnTheScreen();
   });
 
+  it('has no track to export when no fix arrived', async () => {
+    await launchOnRouteMap();
+    await press('Record');
+
+    await finishSession();
+
+    expect(screen.getByText('No track')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Export GPX' })).toBeDisabled();
+  });
+
+  it('offers Retry when the track cannot be read', async () => {
+    const phone = await launchWithSession();
+    await openMyWalks();
+    jest.spyOn(phone.sqlDatabase, 'queryRows').mockRejectedValueOnce(new Error('Locked'));
+    await press(SESSION_ROW);
+
+    await press('Retry');
+
+    expect(await screen.findByLabelText('Distance: 0.6 km')).toBeOnTheScreen();
+  });
+
+  it('shrinks the enlarged map on the back button', async () => {
+    const phone = await launchWithSession();
+    await press('Enlarge the map');
+
+    await pressBackButton(phone);
+
+    expect(screen.getByRole('button', { name: 'Enlarge the map' })).toBeOnTheScreen();
+  });
+
   it('exports the track as GPX through the share sheet', async () => {
     const phone = await launchWithSession();
 
@@ -133,6 +189,17 @@ describe('Session detail', () => {
 
     expect(await phone.sqlDatabase.queryRows('SELECT id FROM sessions')).toEqual([]);
     expect(await phone.fileStore.listDirectory('exports')).toEqual([]);
+  });
+
+  it('leads to the download of its deleted walk', async () => {
+    await launchWithSession();
+    await openMyWalks();
+    await deleteWalkByEditing();
+    await press(SESSION_ROW);
+
+    await press('View walk');
+
+    expect(screen.getByRole('button', { name: 'Download' })).toBeOnTheScreen();
   });
 
   it('draws the track on a plain background once its walk is deleted', async () => {

@@ -11,6 +11,7 @@ import {
   openMyWalks,
   relaunchApp,
   REPORT_TEXT,
+  setDatabaseReadOnly,
   typeDescription,
 } from '@/test/support/trailDriver';
 import { formatGridReference } from '@/utils/geodesy/gridReference';
@@ -144,6 +145,35 @@ describe('a draft', () => {
     await openMyWalks();
 
     await expectFilledDraft(phone);
+  });
+
+  it('says where it is kept when the form is left', async () => {
+    await launchOnReport();
+    await typeDescription(REPORT_TEXT);
+
+    await press('Back');
+
+    expect(screen.getByText('Draft kept in My Walks')).toBeOnTheScreen();
+  });
+
+  it('shows a failed write until Retry stores it', async () => {
+    const phone = await launchOnReport();
+    await setDatabaseReadOnly(phone, true);
+    await typeDescription(REPORT_TEXT);
+    await setDatabaseReadOnly(phone, false);
+
+    await press('Retry');
+
+    expect(screen.queryByText('Draft not saved')).toBeNull();
+    expect(await countDrafts(phone)).toBe(1);
+  });
+
+  it('cannot be sent while its photo is being prepared', async () => {
+    const phone = await launchOnReport();
+    phone.adapters.photoPicker.pickPhoto = () => new Promise(() => undefined);
+    await fillReport();
+
+    expect(await sendMail(phone)).toBeUndefined();
   });
 
   it('is in My Walks with its photo after a kill in the picker', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getMapProps } from '@/test/fakes/FakeMapRenderer';
 import { getTestPosition } from '@/test/fixtures/testWalk';
@@ -25,6 +25,15 @@ export async function openMyWalks() {
 export async function relaunchApp(phone: TestPhone) {
   screen.unmount();
   await launchApp(phone);
+}
+
+export async function pressBackButton(phone: TestPhone) {
+  act(() => void phone.adapters.appLifecycle.pressBackButton());
+  await advanceTime();
+}
+
+export function setDatabaseReadOnly(phone: TestPhone, isReadOnly: boolean) {
+  return phone.sqlDatabase.executeScript(`PRAGMA query_only = ${isReadOnly}`);
 }
 
 /** From Route Map, records from the start of the test route to `endM`. */

@@ -1,6 +1,6 @@
 import type { LocationFix } from './types';
 
-export const MAX_USABLE_ACCURACY_M = 50;
+const MAX_USABLE_ACCURACY_M = 50;
 
 export function isUsableFix(fix: Pick<LocationFix, 'accM'>): boolean {
   return fix.accM <= MAX_USABLE_ACCURACY_M;

@@ -8,6 +8,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { StateMessage } from '@/components/feedback/StateMessage';
 import { Screen } from '@/components/layout/Screen';
 import { TabTitle } from '@/components/layout/TabTitle';
+import { ReadFailureMessage } from '@/components/recording/ReadFailureMessage';
 import { SPACING } from '@/constants/layout';
 import { useDraftManager } from '@/context/reports/ReportsProvider';
 import { useFormatters } from '@/hooks/format/useFormatters';
@@ -41,6 +42,13 @@ export function MyWalksScreen(): ReactElement {
     void loadDrafts();
   }
 
+  function renderFooter(): ReactElement | null {
+    if (hasItems) return null;
+    if (hasLoadFailed)
+      return <ReadFailureMessage title={t('myWalks.loadFailed')} onRetry={reloadLists} />;
+    return isLoaded ? <EmptyState /> : null;
+  }
+
   const header = (
     <View style={styles.header}>
       <View style={styles.titleRow}>
@@ -54,7 +62,7 @@ export function MyWalksScreen(): ReactElement {
           />
         )}
       </View>
-      {hasLoadFailed && (
+      {hasLoadFailed && hasItems && (
         <Banner
           icon="alert-circle-outline"
           tone="danger"
@@ -80,7 +88,7 @@ export function MyWalksScreen(): ReactElement {
         storageText={formatBytes(walks.reduce((sum, walk) => sum + walk.bytesOnDisk, 0)).text}
         isEditing={isEditing}
         header={header}
-        footer={isLoaded && !hasItems ? <EmptyState /> : null}
+        footer={renderFooter()}
       />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/icons/IconTile';
 import { RADIUS } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useFormatters } from '@/hooks/format/useFormatters';
+import { useRecorderState } from '@/hooks/recording/useRecorderState';
 import { useTimeFormatters } from '@/hooks/recording/useTimeFormatters';
 import type { Session } from '@/utils/recording/types';
 
@@ -16,22 +17,25 @@ import { DeletableRow, THUMBNAIL_SIZE, type RowEditingProps } from './DeletableR
 const OUTLINE_SIZE = 52;
 
 export function SessionRow({
-  session,
+  session: listedSession,
   ...editingProps
 }: RowEditingProps & { session: Session }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatLength } = useFormatters();
-  const { formatDay, formatDuration, formatTimeOfDay } = useTimeFormatters();
+  const { formatDay, formatDuration } = useTimeFormatters();
+  // The list is not reloaded for each point, so the open session's figures come from the recorder.
+  const session = useRecorderState((state) =>
+    state.session?.id === listedSession.id ? state.session : listedSession,
+  );
   const { id, walkId, state, startedAt } = session;
 
-  const figures = [formatLength(session.distanceM).text, formatDuration(session.durationMs)];
-  // The list is not reloaded for each point, so a recording row shows nothing that changes.
-  const details = {
-    recording: [formatTimeOfDay(startedAt), t('session.recording')],
-    paused: [...figures, t('session.paused')],
-    finished: figures,
-  }[state];
+  const details = [
+    formatDay(startedAt),
+    formatLength(session.distanceM).text,
+    formatDuration(session.durationMs),
+    ...(state === 'finished' ? [] : [t(`session.${state}`)]),
+  ];
 
   function openSession(): void {
     if (state === 'finished') navigation.navigate('SessionDetail', { sessionId: id });
@@ -42,7 +46,7 @@ export function SessionRow({
     <DeletableRow
       {...editingProps}
       title={session.walkTitle}
-      subtitle={[formatDay(startedAt), ...details].join(' · ')}
+      subtitle={details.join(' · ')}
       leading={<SessionThumbnail session={session} />}
       onOpen={openSession}
     />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FigureCard } from '@/components/recording/FigureCard';
 import { Figure } from '@/components/text/Figure';
 import { useFormatters } from '@/hooks/format/useFormatters';
+import { useRecorderState } from '@/hooks/recording/useRecorderState';
 import { useTimeFormatters } from '@/hooks/recording/useTimeFormatters';
 import { calculateSessionTotals } from '@/utils/recording/session';
 import type { Session } from '@/utils/recording/types';
@@ -12,7 +13,10 @@ export function SessionTotals({ sessions }: { sessions: Session[] }): ReactEleme
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
   const { formatDurationFigure } = useTimeFormatters();
-  const { distanceM, durationMs, rockCount } = calculateSessionTotals(sessions);
+  const openSession = useRecorderState((state) => state.session);
+  const { distanceM, durationMs, rockCount } = calculateSessionTotals(
+    sessions.map((session) => (session.id === openSession?.id ? openSession : session)),
+  );
   return (
     <FigureCard>
       <Figure {...formatLength(distanceM)} label={t('myWalks.totals.distance')} />

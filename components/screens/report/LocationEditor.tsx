@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/context/services/ServicesContext';
+import { useBackButton } from '@/hooks/navigation/useBackButton';
 import { useLocationWatch } from '@/hooks/position/useLocationWatch';
 import { usePosition } from '@/hooks/position/usePosition';
 import { useLocationLabel } from '@/hooks/report/useLocationLabel';
@@ -29,14 +30,14 @@ interface LocationEditorProps {
 /** A full-screen map on which a tap moves the pin. */
 export function LocationEditor({ draft, onConfirm, onCancel }: LocationEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { appLifecycle, haptics } = useServices();
+  const { haptics } = useServices();
   const [location, setLocation] = useState(() => createDraftLocation(draft, draft.locationOrigin));
   const [camera, setCamera] = useState<MapCamera>({ center: location, zoom: INITIAL_ZOOM });
   const locationLabel = useLocationLabel(location);
   const hasPin = location.locationOrigin !== 'unconfirmed';
 
   useLocationWatch();
-  useEffect(() => appLifecycle.interceptBackButton(onCancel), [appLifecycle, onCancel]);
+  useBackButton(onCancel);
 
   function movePin(position: LatLon): void {
     haptics.playFeedback('selection');

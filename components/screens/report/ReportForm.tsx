@@ -81,7 +81,7 @@ export function ReportForm({ initialDraft }: { initialDraft: ProblemDraft }): Re
             onAdjustLocation={openLocationEditor}
           />
           <BottomBar>
-            {!isBlankDraft(draft) && (
+            {!isBlankDraft(draft) && !draft.isAwaitingPhoto && (
               <IconButton
                 icon="trash-can-outline"
                 label={t('report.delete')}
@@ -91,7 +91,7 @@ export function ReportForm({ initialDraft }: { initialDraft: ProblemDraft }): Re
             <Button
               icon="email-outline"
               label={t('report.send')}
-              isBusy={sendFlow.isBusy}
+              isBusy={sendFlow.isBusy || draft.isAwaitingPhoto}
               onPress={submitForm}
               style={styles.fill}
             />

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackRoutes } from '@/app/routes';
@@ -8,7 +9,8 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { WalkContentBoundary } from '@/components/walk/WalkContentBoundary';
 import { usePositionStore } from '@/context/position/PositionContext';
 import { useDraftManager } from '@/context/reports/ReportsProvider';
-import { createDraft } from '@/utils/report/draft';
+import { useShowToast } from '@/context/toast/ToastProvider';
+import { createDraft, isBlankDraft } from '@/utils/report/draft';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 import { ReportForm } from './ReportForm';
@@ -25,8 +27,25 @@ export function ReportScreen(props: StackRoutes['Report']): ReactElement {
 
 /** Reads the position once, so that the location does not follow the walker. */
 function NewReport({ walk }: { walk: WalkContent }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const { store } = useDraftManager();
   const { stateStore } = usePositionStore();
   const [draft] = useState(() => createDraft(walk, stateStore.getState()));
+
+  // The map's Report button always opens an empty form, so the user is told where this one went.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        const { drafts, unsavedDraftIds } = store.getState();
+        const keptDraft = drafts.find(({ id }) => id === draft.id);
+        if (!keptDraft || isBlankDraft(keptDraft) || unsavedDraftIds.includes(draft.id)) return;
+        showToast({ icon: 'content-save-outline', message: t('report.kept') });
+      }),
+    [draft.id, navigation, showToast, store, t],
+  );
+
   return <ReportForm initialDraft={draft} />;
 }
 

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { StackRoutes } from '@/app/routes';
-import { Button } from '@/components/buttons/Button';
 import { Placeholder } from '@/components/feedback/Placeholder';
-import { StateMessage } from '@/components/feedback/StateMessage';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ReadFailureMessage } from '@/components/recording/ReadFailureMessage';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useSessionWithTrack } from '@/hooks/recording/useSessions';
 import { useTimeFormatters } from '@/hooks/recording/useTimeFormatters';
@@ -35,14 +34,7 @@ export function SessionDetailScreen({ sessionId }: StackRoutes['SessionDetail'])
     <Screen>
       <ScreenHeader title={t('session.title')} />
       {isError ? (
-        <StateMessage
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('session.loadFailed.title')}
-          message={t('session.loadFailed.message')}
-        >
-          <Button label={t('common.retry')} onPress={refetch} />
-        </StateMessage>
+        <ReadFailureMessage title={t('session.loadFailed')} onRetry={refetch} />
       ) : (
         <View style={styles.placeholders}>
           <Placeholder style={styles.mapPlaceholder} />

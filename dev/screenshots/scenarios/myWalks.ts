@@ -6,7 +6,9 @@ const WALK_ROW = /MB · /;
 const FINISHED_SESSION_ROW = /Yesterday · /;
 const DAY_MS = 86_400_000;
 
-async function swipeLeft({ page }: PreviewDriver, rowText: RegExp): Promise<void> {
+async function swipeLeft(driver: PreviewDriver, rowText: RegExp): Promise<void> {
+  const { page } = driver;
+  await driver.scrollTo(rowText);
   const box = await page.getByText(rowText).filter({ visible: true }).boundingBox();
   if (!box) throw new Error(`No visible row matches ${rowText}`);
   await page.mouse.move(box.x + box.width, box.y);
@@ -40,6 +42,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Path blocked', 'radio');
     for (let screenCount = 0; screenCount < 3; screenCount++) await driver.press('Back');
     await driver.openTab('My Walks');
+    await driver.getText('Draft kept').waitFor({ state: 'hidden' });
     await captureState('lists', { isMainScreen: true });
     await swipeLeft(driver, FINISHED_SESSION_ROW);
     await captureState('swipe-to-delete');
@@ -53,5 +56,13 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Done');
     await driver.press(FINISHED_SESSION_ROW);
     await captureState('session-of-deleted-walk');
+  },
+
+  async faults(driver, captureState) {
+    await driver.setDevice({ databaseFault: 'reads' });
+    await driver.openTab('My Walks');
+    await driver.getControl('Retry').waitFor();
+    await driver.getText('couldn’t be checked').waitFor({ state: 'hidden' });
+    await captureState('not-read');
   },
 };

@@ -42,4 +42,26 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Record');
     await captureState('approximate-location');
   },
+
+  async faults(driver, captureState) {
+    await driver.startWalk(DAY_WALK_TITLE);
+    await driver.setDevice({ databaseFault: 'writes' });
+    await recordTo(driver, 300);
+    await captureState('track-not-saved', { isMainScreen: true });
+    await driver.setDevice({ databaseFault: 'reads' });
+    await driver.press('Finish');
+    await driver.press('Finish and save');
+    await driver.getControl('Retry').waitFor();
+    await captureState('detail-not-read');
+  },
+
+  async withoutSignal(driver, captureState) {
+    await driver.startWalk(DAY_WALK_TITLE);
+    await driver.setWalker({ accuracyM: 120 });
+    await driver.press('Record');
+    await driver.press('Finish');
+    await driver.press('Finish and save');
+    await driver.getText('No track').waitFor();
+    await captureState('detail-without-track');
+  },
 };

@@ -40,4 +40,12 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Mark on the map');
     await captureState('marking-location');
   },
+
+  async faults(driver, captureState) {
+    await driver.startWalk(DAY_WALK_TITLE);
+    await driver.press('Report');
+    await driver.setDevice({ databaseFault: 'writes' });
+    await driver.getControl('Description', 'textbox').fill(`${DESCRIPTION} `.repeat(13));
+    await captureState('too-long-and-not-saved', { isMainScreen: true });
+  },
 };
