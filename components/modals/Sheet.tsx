@@ -15,7 +15,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useBackButton } from '@/hooks/navigation/useBackButton';
 
-import { SheetHandle } from './SheetHandle';
+import { SHEET_HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
 interface SheetProps extends PropsWithChildren {
   /** Called after the user has closed the sheet. The caller then unmounts it. */
@@ -25,7 +25,7 @@ interface SheetProps extends PropsWithChildren {
   hasBackdrop?: boolean;
   /** The largest share of the window's height. Taller content scrolls. */
   maxHeightRatio?: number;
-  /** Reports the height that the sheet covers, each time it comes to rest. */
+  /** Reports the height that the sheet covers, whenever its content changes. */
   onHeightChange?(height: number): void;
 }
 
@@ -44,7 +44,7 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const maxHeight = useWindowDimensions().height * maxHeightRatio;
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
@@ -67,19 +67,18 @@ export function Sheet({
     if (isMountedRef.current) onClose();
   }
 
-  function handleRest(snapIndex: number, offsetFromTopInset: number): void {
-    if (snapIndex >= 0) onHeightChange?.(windowHeight - insets.top - offsetFromTopInset);
+  function handleContentSize(_contentWidth: number, contentHeight: number): void {
+    onHeightChange?.(Math.min(contentHeight + SHEET_HANDLE_HEIGHT, maxHeight));
   }
 
   return (
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
-      onChange={handleRest}
       stackBehavior="push"
       // As one accessible element, the sheet would hide its controls from VoiceOver.
       accessible={false}
-      maxDynamicContentSize={windowHeight * maxHeightRatio}
+      maxDynamicContentSize={maxHeight}
       topInset={insets.top}
       backdropComponent={hasBackdrop ? SheetBackdrop : undefined}
       handleComponent={SheetHandle}
@@ -92,7 +91,10 @@ export function Sheet({
         },
       ]}
     >
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}>
+      <BottomSheetScrollView
+        onContentSizeChange={handleContentSize}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+      >
         <View aria-modal={hasBackdrop} style={styles.content}>
           {title !== undefined && (
             <AppText variant="title" role="heading" style={styles.title}>

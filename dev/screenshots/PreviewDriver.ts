@@ -143,6 +143,9 @@ export class PreviewDriver {
 
   private async prepareLoadedPage(): Promise<void> {
     await this.page.addStyleTag({ content: '.simulator-drawer { display: none }' });
-    await this.getControl('Catalogue', 'tab').waitFor({ timeout: INSTALL_TIMEOUT_MS });
+    // A dialog at launch hides the tabs from the accessibility tree.
+    await this.page
+      .getByRole('tab', { name: 'Catalogue', includeHidden: true })
+      .waitFor({ timeout: INSTALL_TIMEOUT_MS });
   }
 }

@@ -24,7 +24,7 @@ export async function launchApp(phone: TestPhone) {
   const services = createAppServices(phone.adapters);
   services.locationSource.defineBackgroundTask(services.recorder.storeFixes);
   render(<App services={services} />);
-  await screen.findByLabelText('My Walks');
+  await screen.findByLabelText('My Walks', { includeHiddenElements: true });
   await advanceTime();
   return services;
 }

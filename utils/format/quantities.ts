@@ -1,7 +1,7 @@
 import type { UnitSystem } from '@/utils/settings/settings';
 
 const METRES_PER_MILE = 1609.344;
-const METRES_PER_YARD = 0.9144;
+export const METRES_PER_YARD = 0.9144;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 export type Unit = 'km' | 'm' | 'mi' | 'yd' | 'h' | 'kB' | 'MB' | 'GB';
