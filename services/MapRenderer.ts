@@ -64,7 +64,7 @@ export interface MapRendererProps {
   onPress?(position: LatLon, features: Feature[]): void;
   /** Called when a gesture moves the map's centre, and not when it only zooms. */
   onUserPan?(): void;
-  /** Called when the map has stopped moving. */
+  /** Called at the start, during and at the end of every movement of the map. */
   onViewportChange?(viewport: MapViewport): void;
 }
 

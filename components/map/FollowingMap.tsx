@@ -1,41 +1,40 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { useFollowedPosition } from '@/hooks/map/useFollowedPosition';
 import type { MapView } from '@/hooks/map/useMapView';
-import { usePosition } from '@/hooks/position/usePosition';
 import { useTrackChunks } from '@/hooks/recording/useTrackChunks';
 import type { MapCamera } from '@/services/MapRenderer';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 import { WalkMap, type WalkMapProps } from './WalkMap';
 
-/** The top of the map that the title covers. */
-const TITLE_HEIGHT = 60;
-
-export interface FollowingMapProps extends Pick<WalkMapProps, 'variant' | 'overlays' | 'onPress'> {
+export interface FollowingMapProps extends Pick<
+  WalkMapProps,
+  'variant' | 'overlays' | 'onPress' | 'onViewportChange'
+> {
   walk: WalkContent;
   view: MapView;
   followZoom: number;
+  /** The height of whatever covers the top of the map, which the walker's dot stays below. */
+  topInset: number;
   bottomInset: number;
 }
 
 /** The map with the walker and their track. A fix renders this component, and not its screen. */
-export function FollowingMap({ view, followZoom, ...mapProps }: FollowingMapProps): ReactElement {
+export function FollowingMap({
+  view,
+  followZoom,
+  topInset,
+  ...mapProps
+}: FollowingMapProps): ReactElement {
   const { isFollowing, fixedCamera } = view;
   const { bottomInset } = mapProps;
   const trackChunks = useTrackChunks(mapProps.walk.manifest.details.walkId);
-  const lat = usePosition(({ fix }) => (isFollowing ? fix?.lat : undefined));
-  const lon = usePosition(({ fix }) => (isFollowing ? fix?.lon : undefined));
-  const camera = useMemo(
-    (): MapCamera =>
-      lat === undefined || lon === undefined
-        ? fixedCamera
-        : {
-            center: { lat, lon },
-            zoom: followZoom,
-            padding: { top: TITLE_HEIGHT, right: 0, bottom: bottomInset, left: 0 },
-          },
-    [lat, lon, followZoom, bottomInset, fixedCamera],
-  );
+  const center = useFollowedPosition(isFollowing);
+  const camera = useMemo((): MapCamera => {
+    const padding = { top: topInset, right: 0, bottom: bottomInset, left: 0 };
+    return center ? { center, zoom: followZoom, padding } : fixedCamera;
+  }, [center, followZoom, topInset, bottomInset, fixedCamera]);
 
   return (
     <WalkMap

@@ -10,7 +10,7 @@ import { getResumedCamera, type SavedView } from '@/utils/mapStyle/cameraControl
 /** Longer than a screen transition, so that the map does not vanish while it is still visible. */
 export const MAP_UNMOUNT_DELAY_MS = 600;
 
-type MapCanvasProps = Omit<MapRendererProps, 'icons' | 'initialCamera' | 'onViewportChange'>;
+type MapCanvasProps = Omit<MapRendererProps, 'icons' | 'initialCamera'>;
 
 /** Keeps its previous props while `isPaused`. */
 const PausableRenderer = memo(
@@ -44,6 +44,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
 
   function handleViewportChange(viewport: MapViewport): void {
     latestViewRef.current = { camera: props.camera, viewport };
+    props.onViewportChange?.(viewport);
   }
 
   if (isReleased) return null;

@@ -8,9 +8,10 @@ import { BackButton } from '@/components/buttons/BackButton';
 import { IconButton } from '@/components/buttons/IconButton';
 import { TimescaleButton } from '@/components/buttons/TimescaleButton';
 import { MAP_COLORS } from '@/constants/colors/mapColors';
-import { SPACING } from '@/constants/layout';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import type { MarkerLayers } from '@/hooks/map/useMarkerLayers';
+import { calculateMetresPerPoint } from '@/utils/mapStyle/scaleBar';
 
 import { FollowingMap, type FollowingMapProps } from './FollowingMap';
 import { MAP_CREDIT_CLEARANCE } from './MapCredit';
@@ -18,8 +19,9 @@ import { LayersSheet } from './markers/LayersSheet';
 import { MarkerCard } from './markers/MarkerCard';
 import { GpsStatusChip } from './position/GpsStatusChip';
 import { OffRouteBanner } from './position/OffRouteBanner';
+import { ScaleBar } from './ScaleBar';
 
-interface TrailMapProps extends FollowingMapProps {
+interface TrailMapProps extends Omit<FollowingMapProps, 'topInset' | 'onViewportChange'> {
   markerLayers: MarkerLayers;
   title: ReactNode;
   /** Shown below the title. */
@@ -46,8 +48,10 @@ export function TrailMap({
   const insets = useSafeAreaInsets();
   const { selectedMarker } = markerLayers;
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  const [headerHeight, setHeaderHeight] = useState(MIN_TARGET_SIZE);
+  const [metresPerPoint, setMetresPerPoint] = useState<number | null>(null);
+  const paddingTop = insets.top + SPACING.sm;
   const canRecentre = view.canFollow && !view.isFollowing;
-
   const overviewKey = view.isOverviewOfStage ? 'mapControls.showStage' : 'mapControls.showRoute';
 
   function closeMarkerCard(): void {
@@ -58,7 +62,12 @@ export function TrailMap({
   return (
     <View style={styles.container}>
       <View style={styles.container}>
-        <FollowingMap {...mapProps} overlays={[...overlays, ...markerLayers.overlays]} />
+        <FollowingMap
+          {...mapProps}
+          overlays={[...overlays, ...markerLayers.overlays]}
+          topInset={paddingTop + headerHeight}
+          onViewportChange={(viewport) => setMetresPerPoint(calculateMetresPerPoint(viewport))}
+        />
         <LinearGradient
           colors={statusBarScrim}
           style={[styles.statusBarScrim, { height: insets.top + SPACING.lg }]}
@@ -66,26 +75,29 @@ export function TrailMap({
         <View
           style={[
             styles.controls,
-            {
-              paddingTop: insets.top + SPACING.sm,
-              paddingBottom: bottomInset + MAP_CREDIT_CLEARANCE,
-            },
+            { paddingTop, paddingBottom: bottomInset + MAP_CREDIT_CLEARANCE },
           ]}
         >
-          <View style={styles.topRow}>
-            <BackButton variant="floating" />
-            {title}
-            <IconButton
-              icon="layers-outline"
-              label={t('mapControls.layers')}
-              variant="floating"
-              onPress={() => setIsLayersSheetOpen(true)}
-            />
+          <View
+            onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            style={styles.header}
+          >
+            <View style={styles.topRow}>
+              <BackButton variant="floating" />
+              {title}
+              <IconButton
+                icon="layers-outline"
+                label={t('mapControls.layers')}
+                variant="floating"
+                onPress={() => setIsLayersSheetOpen(true)}
+              />
+            </View>
+            <OffRouteBanner />
+            <GpsStatusChip />
+            {prompt}
           </View>
-          <OffRouteBanner />
-          <GpsStatusChip />
-          {prompt}
           <View style={styles.bottomRow}>
+            {metresPerPoint !== null && <ScaleBar metresPerPoint={metresPerPoint} />}
             <View style={styles.leftColumn}>{control}</View>
             <View style={styles.rightColumn}>
               <IconButton
@@ -121,6 +133,7 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
   controls: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
+  header: { gap: SPACING.sm, pointerEvents: 'box-none' },
   topRow: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -28,7 +28,7 @@ const MIN_WIDTH_FOR_CREDIT = 160;
 
 export interface WalkMapProps extends Pick<
   MapRendererProps,
-  'camera' | 'interactive' | 'onPress' | 'onUserPan'
+  'camera' | 'interactive' | 'onPress' | 'onUserPan' | 'onViewportChange'
 > {
   /** Null gives a plain background. */
   walk: WalkContent | null;

@@ -1,7 +1,10 @@
 import type { Feature } from 'geojson';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useSettings, useUpdateSettings } from '@/context/settings/SettingsProvider';
 import { useTheme } from '@/context/theme/ThemeProvider';
+import { useShowToast } from '@/context/toast/ToastProvider';
 import type { MapOverlay } from '@/services/MapRenderer';
 import type { LatLon } from '@/utils/geodesy/types';
 import type { MarkerCategory } from '@/utils/mapStyle/mapFeatures';
@@ -24,13 +27,16 @@ export interface MarkerLayers {
   clearSelection(): void;
 }
 
-/** The waypoints, history and selfie spots of a map, with their toggles and selection. */
+/** The waypoints, history and selfie spots of a map. `settingName` stores their toggles. */
 export function useMarkerLayers(
   walk: WalkContent,
-  initiallyHiddenCategories: MarkerCategory[] = [],
+  settingName: 'hiddenOnRouteMap' | 'hiddenOnGeologyMap',
 ): MarkerLayers {
+  const { t } = useTranslation();
   const { scheme } = useTheme();
-  const [hiddenCategories, setHiddenCategories] = useState(initiallyHiddenCategories);
+  const showToast = useShowToast();
+  const updateSettings = useUpdateSettings();
+  const hiddenCategories = useSettings()[settingName];
   const [selectedMarker, setSelectedMarker] = useState<Marker | null>(null);
 
   const markers = useMemo(() => createMarkers(walk), [walk]);
@@ -46,14 +52,18 @@ export function useMarkerLayers(
     [selectedMarker, scheme],
   );
 
+  function setCategoryVisibility(category: MarkerCategory, isVisible: boolean): void {
+    const otherCategories = hiddenCategories.filter((hidden) => hidden !== category);
+    updateSettings({
+      [settingName]: isVisible ? otherCategories : [...otherCategories, category],
+    }).catch(() => showToast({ icon: 'alert-circle', message: t('settings.saveFailed') }));
+  }
+
   return {
     markers,
     overlays: [...featureOverlays, ...ringOverlays],
     hiddenCategories,
-    setCategoryVisibility: (category, isVisible) =>
-      setHiddenCategories((current) =>
-        isVisible ? current.filter((hidden) => hidden !== category) : [...current, category],
-      ),
+    setCategoryVisibility,
     selectedMarker,
     selectPressedMarker(position, features) {
       const marker = findPressedMarker(markers, position, features);

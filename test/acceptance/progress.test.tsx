@@ -14,7 +14,7 @@ import { createStagedTestWalk, emitRepeatedFix } from '@/test/support/mapDriver'
 import { createTestPhone } from '@/test/support/testPhone';
 import { DEFAULT_SETTINGS, saveSettings } from '@/utils/settings/settings';
 
-const OFF_ROUTE_TITLE = "You're off the route";
+const OFF_ROUTE_TITLE = 'You’re off the route';
 
 async function launchWithSettings(settings) {
   const phone = await createTestPhone();
@@ -64,7 +64,7 @@ describe('distance to go', () => {
 
     await walkBetween(phone, 1960, 1995);
 
-    expect(screen.getByText("You've arrived")).toBeVisible();
+    expect(screen.getByText('You’ve arrived')).toBeVisible();
   });
 });
 
@@ -145,8 +145,8 @@ describe('off-route alert', () => {
 
 describe('new-rock toast', () => {
   it.each([
-    [490, 510, "You've stepped 250 million years forward"],
-    [510, 490, "You've stepped 250 million years back"],
+    [490, 510, 'You’ve stepped 250 million years forward'],
+    [510, 490, 'You’ve stepped 250 million years back'],
   ])('gives the step in time from %i m to %i m', async (startM, endM, message) => {
     const phone = await launchOnRouteMap();
 
@@ -159,7 +159,7 @@ describe('new-rock toast', () => {
   it('is not shown for the first rock', async () => {
     await emitRepeatedFix(await launchOnRouteMap(), getTestPosition(300), 5);
 
-    expect(screen.queryByText(/^You've stepped/)).toBeNull();
+    expect(screen.queryByText(/^You’ve stepped/)).toBeNull();
   });
 
   it('can be switched off', async () => {
@@ -167,7 +167,7 @@ describe('new-rock toast', () => {
 
     await walkBetween(phone, 490, 510);
 
-    expect(screen.queryByText(/^You've stepped/)).toBeNull();
+    expect(screen.queryByText(/^You’ve stepped/)).toBeNull();
     expect(countVibrations(phone, 'light')).toBe(0);
   });
 
@@ -177,7 +177,7 @@ describe('new-rock toast', () => {
 
     await emitRepeatedFix(phone, getTestPosition(510, 80), 3);
 
-    expect(screen.queryByText(/^You've stepped/)).toBeNull();
+    expect(screen.queryByText(/^You’ve stepped/)).toBeNull();
   });
 
   it('is shown while the photo guide is on top', async () => {
@@ -186,6 +186,6 @@ describe('new-rock toast', () => {
 
     await walkBetween(phone, 490, 510);
 
-    expect(screen.getByText(/^You've stepped/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You’ve stepped/)).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAP_UNMOUNT_DELAY_MS } from '@/components/map/MapCanvas';
 import { getMapProps } from '@/test/fakes/FakeMapRenderer';
@@ -34,6 +34,27 @@ describe('camera', () => {
     await walkTestRoute(phone, 0, 25);
 
     expect(getMapProps().camera).toMatchObject({ center: getTestPosition(25) });
+  });
+
+  it('stays while the position drifts by a few metres', async () => {
+    const phone = await launchOnRouteMap();
+    await emitFix(phone, getTestPosition(100));
+    const { camera } = getMapProps();
+
+    await emitFix(phone, getTestPosition(104));
+
+    expect(getMapProps().camera).toBe(camera);
+  });
+
+  it('keeps the dot below the title and its banners', async () => {
+    const phone = await launchOnRouteMap();
+    await emitFix(phone, TEST_START);
+
+    fireEvent(screen.getByLabelText('Map layers'), 'layout', {
+      nativeEvent: { layout: { height: 200 } },
+    });
+
+    expect(getMapProps().camera.padding.top).toBeGreaterThan(200);
   });
 
   it('stays for ten fixes after a pan', async () => {
@@ -110,6 +131,39 @@ describe('layers', () => {
     await press('Gates', 'switch');
 
     expect(getVisibilities('stile')).toEqual(['visible']);
+  });
+
+  it('remembers a hidden category when the map opens again', async () => {
+    await launchOnRouteMap();
+    await press('Map layers');
+    await press('Gates', 'switch');
+    await press('Close');
+
+    await press('Back');
+    await press('Start walk');
+
+    expect(getVisibilities('gate')).toEqual(['none']);
+  });
+
+  it('leaves the layers of the geology map as they are', async () => {
+    await launchOnRouteMap();
+    await press('Map layers');
+    await press('Mines', 'switch');
+    await press('Close');
+
+    await press('Geology');
+
+    expect(getVisibilities('mine')).toEqual(['visible']);
+  });
+});
+
+describe('scale bar', () => {
+  it('shows a round distance for the viewport', async () => {
+    await launchOnRouteMap();
+
+    act(() => getMapProps().onViewportChange({ bounds: [-2.4, 52.1, -2.3, 52.2], zoom: 14 }));
+
+    expect(screen.getByLabelText(/^Map scale: the bar is 200\sm$/)).toBeVisible();
   });
 });
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import type { KeyValueStore } from '@/services/KeyValueStore';
+import { MARKER_CATEGORIES } from '@/utils/mapStyle/mapFeatures';
+import { WAYPOINT_TYPES } from '@/utils/walkPackage/contentSchemas';
 
 const STORAGE_KEY = 'settings';
 
@@ -16,6 +18,9 @@ const settingsSchema = z.object({
   isWifiOnly: z.boolean().catch(false),
   isOffRouteAlertEnabled: z.boolean().catch(true),
   isRockAlertEnabled: z.boolean().catch(true),
+  hiddenOnRouteMap: z.array(z.enum(MARKER_CATEGORIES)).catch([]),
+  // Industrial history stays on, because it follows the rocks.
+  hiddenOnGeologyMap: z.array(z.enum(MARKER_CATEGORIES)).catch([...WAYPOINT_TYPES, 'selfie']),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -22,7 +22,7 @@ function RowText({ title, detail }: { title: string; detail: string }): ReactEle
       <AppText variant="heading" isCompact numberOfLines={2}>
         {title}
       </AppText>
-      <AppText variant="caption" color="secondaryText" isCompact numberOfLines={1}>
+      <AppText variant="caption" color="secondaryText" isCompact numberOfLines={2}>
         {detail}
       </AppText>
     </View>

@@ -17,21 +17,17 @@ import { useLocationWatch } from '@/hooks/position/useLocationWatch';
 import type { LatLon } from '@/utils/geodesy/types';
 import { findRockUnit } from '@/utils/geology/rockIndex';
 import { findRockFocus } from '@/utils/mapStyle/framing';
-import type { MarkerCategory } from '@/utils/mapStyle/mapFeatures';
 import {
   createRockOutlineOverlay,
   createRocksOverlay,
 } from '@/utils/mapStyle/overlays/rockOverlays';
 import { getWalkSpatialIndex } from '@/utils/position/walkSpatialIndex';
-import { WAYPOINT_TYPES, type RockUnit } from '@/utils/walkPackage/contentSchemas';
+import type { RockUnit } from '@/utils/walkPackage/contentSchemas';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 import { GeologyKey } from './GeologyKey';
 import { GeologyPanel } from './GeologyPanel';
 import { GeologyTitle } from './GeologyTitle';
-
-/** Industrial history stays on, because it follows the rocks. */
-const INITIALLY_HIDDEN_CATEGORIES: MarkerCategory[] = [...WAYPOINT_TYPES, 'selfie'];
 
 /** The largest share of the window that the rock sheet covers. The map stays in use above it. */
 const SHEET_HEIGHT_RATIO = 0.54;
@@ -54,7 +50,7 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
   const { stateStore } = usePositionStore();
   const { height: windowHeight } = useWindowDimensions();
   const view = useMapView(walk);
-  const markerLayers = useMarkerLayers(walk, INITIALLY_HIDDEN_CATEGORIES);
+  const markerLayers = useMarkerLayers(walk, 'hiddenOnGeologyMap');
   const [selection, setSelection] = useState<RockSelection>(null);
   const [reportedSheetHeight, setReportedSheetHeight] = useState(Infinity);
   const sheetHeight = Math.min(reportedSheetHeight, windowHeight * SHEET_HEIGHT_RATIO);
@@ -92,8 +88,12 @@ function GeologyMap({ walk }: { walk: WalkContent }): ReactElement {
       return;
     }
     const pressedUnit = findRockUnit(getWalkSpatialIndex(walk).rockIndex, position);
-    if (pressedUnit) selectRock(pressedUnit, position);
-    else setSelection('unmapped');
+    if (pressedUnit) {
+      selectRock(pressedUnit, position);
+    } else {
+      setSelection('unmapped');
+      view.endFocus();
+    }
   }
 
   return (

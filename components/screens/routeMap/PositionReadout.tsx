@@ -42,20 +42,22 @@ export function PositionReadout({ onPress }: { onPress(fix: LocationFix): void }
           {coordinates}
         </AppText>
       </View>
-      <Figure
-        value={altitude?.value ?? unavailable}
-        unit={altitude?.unit}
-        label={t('readout.altitude')}
-        color={color}
-        isCompact
-      />
-      <Figure
-        value={accuracy ? t('readout.accuracyValue', { value: accuracy.value }) : unavailable}
-        unit={accuracy?.unit}
-        label={staleAgeS === null ? t('readout.accuracy') : formatFixAge(staleAgeS)}
-        color={color}
-        isCompact
-      />
+      <View style={[styles.figures, isNarrow && styles.narrowFigures]}>
+        <Figure
+          value={altitude?.value ?? unavailable}
+          unit={altitude?.unit}
+          label={t('readout.altitude')}
+          color={color}
+          isCompact
+        />
+        <Figure
+          value={accuracy ? t('readout.accuracyValue', { value: accuracy.value }) : unavailable}
+          unit={accuracy?.unit}
+          label={staleAgeS === null ? t('readout.accuracy') : formatFixAge(staleAgeS)}
+          color={color}
+          isCompact
+        />
+      </View>
     </View>
   );
   if (!fix) return card;
@@ -87,6 +89,8 @@ const styles = StyleSheet.create({
   },
   narrowCard: { columnGap: SPACING.md, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   position: { flexGrow: 1 },
+  figures: { flexDirection: 'row', gap: SPACING.lg },
+  narrowFigures: { gap: SPACING.md },
   narrowFigure: { fontSize: 18 },
   coordinates: { fontVariant: ['tabular-nums'] },
 });

@@ -56,5 +56,5 @@ export function RouteActions({ walkId }: { walkId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: BUTTON_HEIGHT },
+  action: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: BUTTON_HEIGHT },
 });

@@ -32,7 +32,7 @@ function RouteMap({ walk, stageIndex }: { walk: WalkContent; stageIndex?: number
   useLocationWatch();
   useTrailAlerts();
   const view = useMapView(walk, stageIndex);
-  const markerLayers = useMarkerLayers(walk);
+  const markerLayers = useMarkerLayers(walk, 'hiddenOnRouteMap');
 
   function handlePress(position: LatLon, features: Feature[]): void {
     const marker = markerLayers.selectPressedMarker(position, features);

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { TouchTarget } from '@/components/buttons/TouchTarget';
 import { RockUnitSheet } from '@/components/geology/RockUnitSheet';
+import { Collapsible } from '@/components/map/Collapsible';
 import { MapPanel } from '@/components/map/MapPanel';
 import { LocationNotice, selectNoticeStatus } from '@/components/map/position/LocationNotice';
 import { RockUnderfootRow } from '@/components/map/position/RockUnderfootRow';
@@ -59,13 +59,13 @@ export function RoutePanel({ walk, stageIndex }: RoutePanelProps): ReactElement 
           >
             <SheetHandle />
           </TouchTarget>
+          <Collapsible isExpanded={isExpanded}>
+            <View style={styles.details}>
+              {walk.rockUnits.length > 0 && <RockUnderfootRow onPress={setShownRockUnit} />}
+              <StageProfile walk={walk} stageIndex={stageIndex} />
+            </View>
+          </Collapsible>
           <View style={styles.content}>
-            {isExpanded && (
-              <Animated.View entering={FadeIn} style={styles.content}>
-                {walk.rockUnits.length > 0 && <RockUnderfootRow onPress={setShownRockUnit} />}
-                <StageProfile walk={walk} stageIndex={stageIndex} />
-              </Animated.View>
-            )}
             <LocationNotice />
             {hasReadout && <PositionReadout onPress={setShownFix} />}
             <RouteActions walkId={walk.manifest.details.walkId} />
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     width: 96,
     marginTop: HANDLE_HEIGHT - MIN_TARGET_SIZE,
   },
+  details: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   content: { gap: SPACING.sm },
 });

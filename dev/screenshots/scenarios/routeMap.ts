@@ -19,6 +19,8 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Recentre');
     await driver.press('Show the whole route');
     await captureState('whole-route');
+    await driver.press('Hide the rock and profile');
+    await captureState('collapsed-panel');
   },
 
   async sheets(driver, captureState) {
@@ -69,7 +71,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.startWalk(DAY_WALK_TITLE);
     await driver.getText(/to go/).waitFor();
     await driver.setWalker({ fixedPosition: await findPositionWestOfRoute(driver) });
-    await driver.getText("You're off the route").waitFor();
+    await driver.getText('You’re off the route').waitFor();
     await captureState('off-route', MAIN_SCREEN);
     await driver.setWalker({ fixedPosition: BIRMINGHAM });
     await captureState('far-from-walk');

@@ -51,9 +51,12 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactElement {
     let isRemoved = false;
 
     for (const eventName of ['movestart', 'move', 'moveend'] as const) {
-      map.on(eventName, (event) => controller.reportMovement(map.getZoom(), !!event.originalEvent));
+      map.on(eventName, (event) => {
+        controller.reportMovement(map.getZoom(), !!event.originalEvent);
+        reportViewport(map);
+      });
     }
-    map.on('moveend', () => reportViewport(map));
+    reportViewport(map);
     map.on('click', (event) => handleClick(event));
     const disconnect = controller.connect((camera) => moveCamera(map, camera, CAMERA_ANIMATION_MS));
 

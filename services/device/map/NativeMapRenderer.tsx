@@ -7,16 +7,15 @@ import {
   type InitialViewState,
   type PressEvent,
   type PressEventWithFeatures,
-  type StyleSpecification,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM, WALKING_ZOOM } from '@/constants/map';
 import { useCameraController } from '@/hooks/map/useCameraController';
-import type { MapCamera, MapRendererProps } from '@/services/MapRenderer';
+import type { MapCamera, MapPadding, MapRendererProps } from '@/services/MapRenderer';
 import { convertFromLonLat, convertToLonLat } from '@/utils/mapStyle/geoJson';
 
 import { NativeOverlay } from './NativeOverlay';
@@ -24,9 +23,15 @@ import { NativeOverlay } from './NativeOverlay';
 type MapPressEvent = NativeSyntheticEvent<PressEvent | PressEventWithFeatures>;
 type RegionEvent = NativeSyntheticEvent<ViewStateChangeEvent>;
 
+/** The native camera's padding is declared as integers, and safe area insets can be fractional. */
+function roundPadding({ top, right, bottom, left }: MapPadding): MapPadding {
+  const { round } = Math;
+  return { top: round(top), right: round(right), bottom: round(bottom), left: round(left) };
+}
+
 /** Omits absent options, because Android reads every key that is present as a number. */
 function convertToViewState(camera: MapCamera, defaultZoom?: number): InitialViewState {
-  const padding = camera.padding && { padding: camera.padding };
+  const padding = camera.padding && { padding: roundPadding(camera.padding) };
   if ('bounds' in camera) return { bounds: camera.bounds, ...padding };
   const zoom = camera.zoom ?? defaultZoom;
   return {
@@ -43,18 +48,20 @@ export function NativeMapRenderer(props: MapRendererProps): ReactElement {
   const [initialViewState] = useState(() =>
     convertToViewState(props.initialCamera ?? props.camera, WALKING_ZOOM),
   );
-  // Until then the native camera is not attached to the map, and drops every stop.
-  const [isLoaded, setIsLoaded] = useState(false);
+  // Given an object, the library would serialise the style again for every fix.
+  const styleJson = useMemo(() => JSON.stringify(baseStyle), [baseStyle]);
+  // Android attaches the camera when the style has loaded, and drops every earlier stop.
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const duration = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
 
   useEffect(() => {
-    if (!isLoaded) return undefined;
+    if (!isStyleLoaded) return undefined;
     return controller.connect((camera) => {
       const stop: CameraStop = { ...convertToViewState(camera), duration, easing: 'ease' };
       // It rejects only when the native view has gone, and then there is no map to move.
       cameraRef.current?.setStop(stop).catch(() => undefined);
     });
-  }, [controller, isLoaded, duration]);
+  }, [controller, isStyleLoaded, duration]);
 
   // `handlePress` keeps its reference, so that a new `onPress` does not render every overlay.
   const onPressRef = useRef(onPress);
@@ -70,20 +77,16 @@ export function NativeMapRenderer(props: MapRendererProps): ReactElement {
   }, []);
 
   function handleMovement({ nativeEvent }: RegionEvent): void {
-    controller.reportMovement(nativeEvent.zoom, nativeEvent.userInteraction);
-  }
-
-  function handleMovementEnd(event: RegionEvent): void {
-    handleMovement(event);
-    const { bounds, zoom } = event.nativeEvent;
-    onViewportChange?.({ bounds, zoom });
+    const { bounds, zoom, userInteraction } = nativeEvent;
+    controller.reportMovement(zoom, userInteraction);
+    // Android omits `bounds` when it cannot project the map's corners.
+    if (bounds) onViewportChange?.({ bounds, zoom });
   }
 
   return (
     <MapView
       testID="native-map"
-      // The library has its own copy of the style spec's types.
-      mapStyle={baseStyle as StyleSpecification}
+      mapStyle={styleJson}
       // A SurfaceView ignores rounded corners and screen transitions.
       androidView="texture"
       logo={false}
@@ -98,8 +101,8 @@ export function NativeMapRenderer(props: MapRendererProps): ReactElement {
       onPress={handlePress}
       onRegionWillChange={handleMovement}
       onRegionIsChanging={handleMovement}
-      onRegionDidChange={handleMovementEnd}
-      onDidFinishLoadingMap={() => setIsLoaded(true)}
+      onRegionDidChange={handleMovement}
+      onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
     >
       <Camera
         ref={cameraRef}

@@ -58,7 +58,7 @@ function renderMap(initialProps = {}) {
 }
 
 const getMapView = () => screen.getByTestId('native-map');
-const finishLoading = () => fireEvent(getMapView(), 'didFinishLoadingMap');
+const finishLoading = () => fireEvent(getMapView(), 'didFinishLoadingStyle');
 const getStops = () => nativeCameraModule.setStop.mock.calls.map(([, stop]) => stop);
 
 function performGesture(startZoom, endZoom) {
@@ -134,6 +134,15 @@ describe('content', () => {
     expect(serialisedData).toEqual([movedWalker.data]);
   });
 
+  it('does not serialise the style again for a new fix', () => {
+    const updateProps = renderMap();
+    const stringify = jest.spyOn(JSON, 'stringify');
+
+    updateProps({ overlays: [routeOverlay, markerOverlay, createWalker(10)] });
+
+    expect(stringify).not.toHaveBeenCalledWith(baseStyle);
+  });
+
   it('hides a category through the visibility of its layers', () => {
     const updateProps = renderMap();
 
@@ -156,7 +165,7 @@ describe('camera', () => {
     });
   });
 
-  it('holds a new camera until the map has loaded', () => {
+  it('holds a new camera until the style has loaded', () => {
     const camera = {
       bounds: walk.manifest.details.bbox,
       padding: { top: 1, right: 2, bottom: 3, left: 4 },
@@ -167,6 +176,24 @@ describe('camera', () => {
     finishLoading();
 
     expect(getStops()).toMatchObject([camera]);
+  });
+
+  it('rounds the padding to integers', () => {
+    const padding = { top: 127.43, right: 0, bottom: 455.76, left: 0 };
+    renderMap({ camera: { center: TEST_START, padding } });
+
+    const { initialViewState } = screen.getByTestId('native-map-camera').props;
+    expect(initialViewState.padding).toEqual({ top: 127, right: 0, bottom: 456, left: 0 });
+  });
+
+  it('reports the viewport during a movement', () => {
+    const onViewportChange = jest.fn();
+    const viewport = { bounds: [-2.4, 52.1, -2.3, 52.2], zoom: 13 };
+    renderMap({ onViewportChange });
+
+    fireEvent(getMapView(), 'regionIsChanging', { nativeEvent: viewport });
+
+    expect(onViewportChange).toHaveBeenCalledWith(viewport);
   });
 
   it('sends no zoom key when the zoom is to be kept', () => {
