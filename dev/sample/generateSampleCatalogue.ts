@@ -50,7 +50,7 @@ async function writeSourceFiles(
   for (const file of files) {
     const outputPath = join(sourceDirectory, file.path);
     if ('drawSvg' in file) {
-      pictureJobs.push({ svg: file.drawSvg, outputPath });
+      pictureJobs.push({ drawSvg: file.drawSvg, outputPath });
     } else {
       await mkdir(dirname(outputPath), { recursive: true });
       await writeFile(outputPath, file.content);

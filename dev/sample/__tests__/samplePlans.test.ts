@@ -129,7 +129,7 @@ describe('captions', () => {
 
   it('name the turn that the arrow shows', () => {
     const contradictions = photos.filter(({ caption, bearingDeg, cameraBearingDeg }) => {
-      const side = /(?:bear|turn) (left|right)/i.exec(caption)?.[1];
+      const side = /(?:bear|turn|sharp) (left|right)/i.exec(caption)?.[1];
       return side === (calculateTurnDeg(cameraBearingDeg, bearingDeg) < 0 ? 'right' : 'left');
     });
     expect(contradictions).toEqual([]);
@@ -139,6 +139,15 @@ describe('captions', () => {
     const stilePhotos = photos.filter(({ caption }) => caption.includes('stile'));
     expect(new Set(stilePhotos.map(({ scene }) => scene.features[0].kind))).toEqual(
       new Set(['stile']),
+    );
+  });
+
+  it('cross the Severn only with a picture of a river bridge', () => {
+    const severnPhotos = photos.filter(({ caption }) =>
+      caption.startsWith('Cross the River Severn'),
+    );
+    expect(new Set(severnPhotos.map(({ scene }) => scene.features[0].kind))).toEqual(
+      new Set(['riverBridge']),
     );
   });
 

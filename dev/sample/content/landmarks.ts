@@ -86,7 +86,7 @@ export const LANDMARK_ROWS: LandmarkRow[] = [
   [
     'Shavers End Quarry',
     'quarry',
-    'Folding has turned these beds upside down. Keep out of the lake, which is dangerous.',
+    'Folding has turned these beds upside down. Stay on the path and out of the lake, where swimmers have died.',
   ],
   [
     'Abberley lime kiln',
@@ -108,7 +108,7 @@ export const LANDMARK_ROWS: LandmarkRow[] = [
   [
     'Martley Rock',
     'outcrop',
-    'Faults have brought rocks of five periods together in one small field.',
+    'Faults have brought rocks of five periods together. The land is private, but open to walkers.',
   ],
   ['Ankerdine Hill', 'bench', 'A ridge of Silurian sandstone forces the Teme to swing around it.'],
   [
@@ -117,18 +117,22 @@ export const LANDMARK_ROWS: LandmarkRow[] = [
     'The Leigh Brook cuts through the Silurian ridges in this nature reserve.',
   ],
   [
-    "Whitman's Hill Quarry",
+    'Whitman’s Hill Quarry',
     'quarry',
-    'Small reefs stand in the face. The quarry is private, so look from the path.',
+    'Small reefs stand in the face. The quarry is private: do not go in unless you have arranged a visit.',
   ],
-  ['Tank Quarry', 'quarry', 'Veins of pink granite cut dark diorite in faces about 100 m high.'],
+  [
+    'Tank Quarry',
+    'quarry',
+    'Veins of pink granite cut dark diorite in faces about 100 m high. Keep well back from them.',
+  ],
   [
     'North Quarry',
     'quarry',
     'The East Malvern Fault passes here, and sets ancient diorite against Triassic mudstone.',
   ],
   [
-    "St Ann's Well",
+    'St Ann’s Well',
     'cafe',
     'Rain runs quickly through cracks in the hard rock and comes out as very pure spring water.',
   ],
@@ -145,7 +149,7 @@ export const LANDMARK_ROWS: LandmarkRow[] = [
   [
     'Earnslaw Quarry',
     'quarry',
-    'Roadstone was dug here. Look for pink and dark minerals in the broken rock.',
+    'Roadstone was dug here. Keep back from the faces, and out of the deep pool.',
   ],
   [
     'Wyche Cutting',
@@ -172,14 +176,14 @@ export const LANDMARK_ROWS: LandmarkRow[] = [
     'Herefordshire Beacon',
   ],
   [
-    "Clutter's Cave",
+    'Clutter’s Cave',
     'outcrop',
     'The rounded lumps by the entrance are pillows of lava that erupted under the sea.',
   ],
   [
     'Swinyard Hill',
     'bench',
-    'The ridge is at its narrowest here, with Silurian woods to the west and Triassic plain to the east.',
+    'The ridge is narrow here, with Silurian woods to the west and Triassic plain to the east.',
   ],
   [
     'Gullet Quarry',

@@ -5,14 +5,14 @@ import type { CrossingKind, LandmarkKind } from '../pictures/types';
 
 interface FacilityText {
   appearance: LandmarkKind;
-  noun: string;
+  title: string;
   texts: string[];
 }
 
 export const FACILITY_TEXTS: Record<Facility, FacilityText> = {
   parking: {
     appearance: 'carPark',
-    noun: 'car park',
+    title: 'Car park',
     texts: [
       'It fills early on fine weekends.',
       'There is room for about twenty cars.',
@@ -21,12 +21,12 @@ export const FACILITY_TEXTS: Record<Facility, FacilityText> = {
   },
   toilet: {
     appearance: 'toilets',
-    noun: 'toilets',
+    title: 'Toilets',
     texts: ['They are open in daylight hours.', 'There is a tap outside for filling bottles.'],
   },
   cafe: {
     appearance: 'cafe',
-    noun: 'café',
+    title: 'Café',
     texts: [
       'It serves tea, soup and cake, and muddy boots are welcome.',
       'There are tables outside and a water bowl for dogs.',
@@ -35,8 +35,6 @@ export const FACILITY_TEXTS: Record<Facility, FacilityText> = {
   },
 };
 
-export type BarrierKind = Exclude<CrossingKind, 'steps'>;
-
 interface BarrierText {
   type: WaypointType;
   title: string;
@@ -44,13 +42,13 @@ interface BarrierText {
   variants: [heading: string, text: string][];
 }
 
-export const BARRIER_TEXTS: Record<BarrierKind, BarrierText> = {
+export const BARRIER_TEXTS: Record<CrossingKind, BarrierText> = {
   stile: {
     type: 'stile',
     title: 'Stile',
     variants: [
       ['Climb the stile', 'The step can be slippery after rain.'],
-      ['Cross the stile', 'Dogs may need a lift over.'],
+      ['Cross the stile', 'Dogs may need to be lifted over.'],
       ['Take the stile over the fence', 'A waymark on the post points the way.'],
     ],
   },
@@ -59,7 +57,7 @@ export const BARRIER_TEXTS: Record<BarrierKind, BarrierText> = {
     title: 'Field gate',
     variants: [
       ['Go through the gate', 'Leave it as you find it.'],
-      ['Pass through the field gate', 'There may be livestock beyond, so keep dogs on a lead.'],
+      ['Pass through the field gate', 'There may be livestock beyond.'],
       ['Take the gate into the next field', 'The gateway gets muddy in wet weather.'],
     ],
   },
@@ -78,6 +76,13 @@ export const BARRIER_TEXTS: Record<BarrierKind, BarrierText> = {
       ['Cross the footbridge', 'The boards can be slippery when wet.'],
       ['Take the footbridge over the water', 'Pebbles in the bed show which rocks lie upstream.'],
       ['Go over the footbridge', 'The far bank is soft after rain.'],
+    ],
+  },
+  riverBridge: {
+    type: 'footbridge',
+    title: 'Footbridge',
+    variants: [
+      ['Cross the river', 'The steel span is high, but the banks flood after heavy rain.'],
     ],
   },
 };

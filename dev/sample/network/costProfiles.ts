@@ -24,7 +24,7 @@ export const WALK_PROFILE: CostProfile = {
   },
 };
 
-/** Existing ways are dear, so a side path leaves them at once. */
+/** Existing ways have a high cost, so a side path leaves them at once. */
 export const SIDE_PATH_PROFILE: CostProfile = {
   gradientTolerance: 0.2,
   deviationTolerance: 0.3,
@@ -32,10 +32,10 @@ export const SIDE_PATH_PROFILE: CostProfile = {
 };
 
 const WATER_COST = 40;
-/** Wider than half a diagonal edge, so that no edge steps over a narrow river for nothing. */
+/** Wider than half a diagonal edge, so that no edge crosses a narrow river without `WATER_COST`. */
 const WATER_MARGIN_M = 48;
 
-/** Noise stands for the land ownership that makes real ways wind. */
+/** Noise models the land ownership that makes real ways wind. */
 export function createGround({ points }: Lattice, { heights, landCover }: Landscape): Ground {
   const noise = createNoise('ground cost', 380);
   return {

@@ -16,7 +16,7 @@ import { type Route, traceRoute } from './route';
 import { addFootpaths, addForks } from './sidePaths';
 import { addWay, createWayGraph, traceNodes } from './wayGraph';
 
-/** Everything on the map that people made. */
+/** The artificial features of the map. */
 export interface Network extends Fields {
   ways: TracedWay[];
   wayIndex: LineIndex<TracedWay>;

@@ -20,11 +20,11 @@ export interface Ground {
   costs: Float32Array;
 }
 
-/** Returns the nodes of a cheap path through `stops`, which avoids retracing itself. */
+/** Returns the nodes of a low-cost path through `stops`, which avoids retracing itself. */
 export type PathFinder = (stops: Point[], profile: CostProfile) => number[];
 
 const RETRACING_FACTOR = 8;
-/** Above 1, the search visits far fewer nodes and accepts a slightly dearer path. */
+/** Above 1, the search visits far fewer nodes and accepts a slightly costlier path. */
 const HEURISTIC_WEIGHT = 1.4;
 
 export function createPathFinder(graph: WayGraph, ground: Ground): PathFinder {

@@ -25,12 +25,18 @@ export const SETTINGS = [
 ] as const;
 export type Setting = (typeof SETTINGS)[number];
 
-/** A structure across the route. `steps` climb; `footbridge` includes its stream. */
-export const CROSSING_KINDS = ['gate', 'kissingGate', 'stile', 'footbridge', 'steps'] as const;
+/** A structure across the route. `footbridge` includes its stream and `riverBridge` its river. */
+export const CROSSING_KINDS = [
+  'gate',
+  'kissingGate',
+  'stile',
+  'footbridge',
+  'riverBridge',
+] as const;
 export type CrossingKind = (typeof CROSSING_KINDS)[number];
 
-/** A linear or areal feature beside the route. `railway` includes a steam train. */
-export const CORRIDOR_KINDS = ['river', 'canal', 'lake', 'railway'] as const;
+/** A linear feature beside the route. `railway` includes a steam train. */
+export const CORRIDOR_KINDS = ['river', 'canal', 'railway'] as const;
 export type CorridorKind = (typeof CORRIDOR_KINDS)[number];
 
 /** An object that stands beside the route. */
@@ -46,7 +52,6 @@ export const LANDMARK_KINDS = [
   'informationBoard',
   'limeKiln',
   'obelisk',
-  'pub',
   'ramparts',
   'station',
   'toilets',
@@ -62,7 +67,7 @@ export type RockStructure = 'bedded' | 'crossBedded' | 'massive';
 /** A scene takes at most one fork or crossing, and one other feature on each side. */
 export type ViewFeature =
   /** A junction with a fingerpost. `side` is the side of the branch that the route ignores. */
-  | { kind: 'fork'; side: Side }
+  | { kind: 'fork'; side: Side; branchSurface: PathSurface }
   | { kind: CrossingKind }
   | { kind: CorridorKind | LandmarkKind; side: Side }
   /** `colorHex` is the natural colour of the stone, not its map colour. */
@@ -77,6 +82,9 @@ export interface SkylineBand {
   anglesDeg: number[];
 }
 
+/** The smallest `bendDeg` that is drawn, and captioned, as a turn. */
+export const MIN_TURN_DEG = 60;
+
 export interface ViewScene {
   /** Distinct for each picture; selects the clouds, trees, flowers and livestock. */
   seed: number;
@@ -84,7 +92,7 @@ export interface ViewScene {
   light: Light;
   /** About six distance bands, nearest first, from about 150 m to about 15 km. */
   skyline: SkylineBand[];
-  /** The turn of the route ahead, from -90 (left) to 90 (right). Larger turns are clamped. */
+  /** The turn of the route ahead; positive to the right. */
   bendDeg: number;
   surface: PathSurface;
   setting: Setting;
@@ -119,7 +127,9 @@ export const ANCIENT_ENVIRONMENTS = [
 
   'coalSwamp',
 
-  'carboniferousRiverPlain',
+  'drainedFloodplain', // Carboniferous: plants only
+
+  'carboniferousRiverPlain', // With amphibian footprints
 
   'flashFloodFans', // Permian
 
@@ -131,7 +141,9 @@ export const ANCIENT_ENVIRONMENTS = [
 
   'saltLake', // Late Triassic
 
-  'jurassicSea', // Rhaetian and Early Jurassic
+  'rhaetianSea', // Latest Triassic: no ammonites
+
+  'jurassicSea',
 
   'iceAgeRiver',
 ] as const;
@@ -144,19 +156,13 @@ export const ORGANISMS = [
 
   'trilobite', // Cambrian to Silurian
 
-  'seaScorpion', // Silurian
-
   'nautiloid', // Ordovician and Silurian
-
-  'cephalaspis', // Devonian
 
   'meganeura', // Carboniferous
 
   'dimetrodon', // Permian
 
   'rhynchosaur', // Triassic
-
-  'ichthyosaur', // Jurassic
 
   'ammonite', // Jurassic
 
@@ -210,7 +216,7 @@ export interface CrossSection {
 
 export interface PictureJob {
   /** Called only when the job starts, which overlaps drawing with rasterising. */
-  svg: () => string;
+  drawSvg: () => string;
   /** Ends in `.jpg` or `.png`. Use `.png` for overlays and cross-sections. */
   outputPath: string;
 }

@@ -8,9 +8,9 @@ import type { PictureJob } from './types';
 
 const JPEG_OPTIONS = { quality: 84, optimiseCoding: false };
 
-async function writePicture({ svg, outputPath }: PictureJob): Promise<void> {
+async function writePicture({ drawSvg, outputPath }: PictureJob): Promise<void> {
   await mkdir(dirname(outputPath), { recursive: true });
-  const image = sharp(Buffer.from(svg()));
+  const image = sharp(Buffer.from(drawSvg()));
   await (extname(outputPath) === '.png' ? image.png() : image.jpeg(JPEG_OPTIONS)).toFile(
     outputPath,
   );
@@ -32,5 +32,6 @@ export async function writePictures(
       onProgress(completedCount, jobs.length);
     }
   };
-  await Promise.all(Array.from({ length: availableParallelism() }, runWorker));
+  // The extra worker draws the next SVG on the main thread while every core is rasterising.
+  await Promise.all(Array.from({ length: availableParallelism() + 1 }, runWorker));
 }

@@ -1,11 +1,15 @@
 import { sampleRaster } from '../geometry/raster';
-import type { Light, ViewFeature } from '../pictures/types';
+import type { Light, Side, ViewFeature } from '../pictures/types';
 import { hashText } from '../random';
-import { createCaptionWriter } from './captions';
+import { createCaptionWriter, describeTurn } from './captions';
 import { findVisibleSummit, measureSkyline } from './skyline';
 import { createMinorSight, findMappedSights, type Sight } from './surroundings';
 import type { PlannedPhoto, RouteEvent, WalkContext } from './types';
-import { getViewpoint, type Viewpoint } from './viewpoint';
+import { getSide, getViewpoint, type Viewpoint } from './viewpoint';
+
+/** In photos. */
+const HEIGHT_REMARK_INTERVAL = 10;
+const DISTANCE_REMARK_INTERVAL = 5;
 
 /** The light over one day of walking. */
 const LIGHT_SEQUENCE: Light[] = [
@@ -62,22 +66,24 @@ export function planPhotos(
   });
 }
 
-/** At most one sight on each side that the event's own feature leaves free. */
+/** At most one sight on each side that neither the event's feature nor a bend needs. */
 function selectSights(
   { world, random }: WalkContext,
   event: RouteEvent,
   viewpoint: Viewpoint,
 ): Sight[] {
+  if (event.waypoint?.type === 'footbridge') return [];
+  const bendSide = describeTurn(viewpoint.turnDeg) ? getSide(viewpoint.turnDeg) : undefined;
   const mappedSights = findMappedSights(world, viewpoint);
   const minorSight =
     event.feature || mappedSights.length > 0 ? undefined : createMinorSight(viewpoint, random);
-  if (minorSight) return [minorSight];
+  const sights = minorSight ? [minorSight] : mappedSights;
   return (['left', 'right'] as const)
-    .filter((side) => !occupiesSide(event.feature, side))
-    .flatMap((side) => mappedSights.find(({ feature }) => feature.side === side) ?? []);
+    .filter((side) => side !== bendSide && !occupiesSide(event.feature, side))
+    .flatMap((side) => sights.find(({ feature }) => feature.side === side) ?? []);
 }
 
-function occupiesSide(feature: ViewFeature | undefined, side: string): boolean {
+function occupiesSide(feature: ViewFeature | undefined, side: Side): boolean {
   return feature !== undefined && 'side' in feature && feature.side === side;
 }
 
@@ -97,12 +103,12 @@ function describeArea(
   [event, ...laterEvents]: RouteEvent[],
   photoIndex: number,
 ): string[] {
-  if (photoIndex % 6 === 3) {
+  if (photoIndex % HEIGHT_REMARK_INTERVAL === 3) {
     const heightM = Math.round(sampleRaster(world.heights, camera) / 5) * 5;
     return [`You are about ${heightM} m above sea level.`];
   }
   const next = laterEvents.find(({ waypoint }) => waypoint?.type === 'pointOfInterest');
-  if (photoIndex % 3 !== 2 || !next?.waypoint) return [];
+  if (photoIndex % DISTANCE_REMARK_INTERVAL !== 1 || !next?.waypoint) return [];
   return [
     `It is ${formatDistance(next.distanceAlongM - event.distanceAlongM)} to ${next.waypoint.title}.`,
   ];

@@ -5,7 +5,7 @@ import { parseLocation } from '../content/gazetteer';
 import { LANDMARK_ROWS, type LandmarkAppearance } from '../content/landmarks';
 import { ROCK_UNITS, type RockUnitId } from '../content/rockUnits';
 import { FACILITY_TEXTS } from '../content/waypointTexts';
-import { measureDistance, movePoint, type Point } from '../geometry/plane';
+import { measureDistance, movePoint } from '../geometry/plane';
 import { findDistanceAlong, getPointAlong } from '../geometry/polyline';
 import { getRockUnitIdAt } from '../landscape/geology';
 import type { RockStructure, Side, ViewFeature } from '../pictures/types';
@@ -71,7 +71,8 @@ function createFacilityEvent(
   distanceAlongM: number,
   heading: string | undefined,
 ): RouteEvent {
-  const { appearance, noun, texts } = FACILITY_TEXTS[facility];
+  const { appearance, title, texts } = FACILITY_TEXTS[facility];
+  const noun = title.toLowerCase();
   const side = random.pickItem<Side>(['left', 'right']);
   const text = random.pickItem(texts);
   const { cameraBearingDeg } = getViewpoint(world, route, distanceAlongM);
@@ -85,13 +86,13 @@ function createFacilityEvent(
     heading: heading ?? `Pass the ${noun} on your ${side}`,
     note: heading ? `Look for the ${noun} on your ${side}. ${text}` : text,
     feature: { kind: appearance, side },
-    waypoint: { type: facility, title: `${placeName} ${noun}`, text, point },
+    waypoint: { type: facility, title: `${title} near ${placeName}`, text, point },
   };
 }
 
 export function createLandmarkEvents({ world, route }: WalkContext): RouteEvent[] {
   return LANDMARK_ROWS.flatMap(([title, appearance, text, location = title]): RouteEvent[] => {
-    const point: Point = parseLocation(location);
+    const point = parseLocation(location);
     const nearestM = findDistanceAlong(route, point);
     if (measureDistance(getPointAlong(route, nearestM), point) > MAX_LANDMARK_OFFSET_M) return [];
     const distanceAlongM = clamp(

@@ -38,14 +38,6 @@ export function findMappedSights(world: World, viewpoint: Viewpoint): Sight[] {
       remark: `The railway runs on your ${side}.`,
     });
   }
-  const lake = findNearest(world.lakes, focus);
-  if (measureDistance(lake, focus) < lake.value + SIGHT_RADIUS_M) {
-    const side = getSideOf(viewpoint, lake);
-    sights.push({
-      feature: { kind: 'lake', side },
-      remark: `${lake.name ?? 'A pool'} lies to your ${side}.`,
-    });
-  }
   const farm = findNearest(world.farms, focus);
   if (measureDistance(farm, focus) < 1.5 * SIGHT_RADIUS_M) {
     const side = getSideOf(viewpoint, farm);
@@ -54,7 +46,7 @@ export function findMappedSights(world: World, viewpoint: Viewpoint): Sight[] {
   return sights;
 }
 
-/** Now and then, a thing too small to map, which tells one plain view from the next. */
+/** Randomly returns an unmapped feature, which distinguishes consecutive plain views. */
 export function createMinorSight(
   { gradient, setting, rockUnitId }: Viewpoint,
   random: Random,

@@ -13,7 +13,7 @@ export const OLDER_ROCKS = {
     environment:
       'Magma cooled slowly, miles beneath a chain of volcanoes, and was later squeezed and sheared.',
     fauna: 'None. The rock crystallised from a melt, long before the oldest animal fossils.',
-    flora: 'The land was bare. Only microbes and algae lived in the seas.',
+    flora: 'The land was bare, and the only green things were microbes and algae.',
   },
   'warren-house': {
     name: 'Warren House Formation',
@@ -26,7 +26,7 @@ export const OLDER_ROCKS = {
     environment:
       'Lava erupted on the sea floor and chilled into rounded pillows, between falls of ash.',
     fauna:
-      'No fossils are known here, but frond-shaped creatures such as Charnia lived at this time.',
+      'No fossils are known here, but other sea floors of this age were home to the frond-shaped Charnia.',
     flora: 'There were no plants yet. Mats of microbes covered the sea bed.',
   },
   'malvern-quartzite': {
@@ -51,8 +51,9 @@ export const OLDER_ROCKS = {
     scene: 'cambrianSea',
     environment:
       'Sand settled slowly in a shallow sea, where the mineral glauconite turned it green.',
-    fauna: 'Brachiopods lay on the sand, and early trilobites crawled among them.',
-    flora: 'Seaweeds and other algae. The land was still bare rock.',
+    fauna:
+      'Brachiopods lay on the sand, and early trilobites crawled among them. In other seas, Anomalocaris hunted.',
+    flora: 'Seaweeds grew in the shallows. The land was still bare rock.',
   },
   'white-leaved-oak': {
     name: 'White-leaved Oak Shale',
@@ -87,7 +88,7 @@ export const OLDER_ROCKS = {
     pattern: 'sandstone',
     scene: 'silurianShore',
     environment: 'The sea flooded a rocky coast, and beaches gave way to a warm, shallow shelf.',
-    fauna: 'Banks of the brachiopods Pentamerus and Stricklandia, and the sea scorpion Pterygotus.',
+    fauna: 'The sea scorpion Pterygotus hunted over shell banks of Pentamerus and Stricklandia.',
     flora: 'Algae lived in the sea, and low, moss-like plants on damp ground.',
   },
   woolhope: {
@@ -99,7 +100,8 @@ export const OLDER_ROCKS = {
     pattern: 'limestone',
     scene: 'silurianSea',
     environment: 'Limy mud collected in a shallow sea, dusted now and then by volcanic ash.',
-    fauna: 'The trilobites Calymene and Encrinurus foraged among brachiopods.',
+    fauna:
+      'The trilobites Calymene and Encrinurus foraged among brachiopods, and nautiloids swam above.',
     flora: 'Algae grew wherever light reached the sea bed.',
   },
   coalbrookdale: {
@@ -113,7 +115,7 @@ export const OLDER_ROCKS = {
     environment: 'Mud drifted down onto a quiet shelf, below the reach of most waves.',
     fauna:
       'Trilobites, brachiopods and sea lilies, with straight-shelled nautiloids hunting above.',
-    flora: 'Algae that stiffened themselves with lime.',
+    flora: 'Some algae stiffened themselves with lime, and so survive as fossils.',
   },
   'much-wenlock': {
     name: 'Much Wenlock Limestone',
@@ -126,7 +128,7 @@ export const OLDER_ROCKS = {
     environment: 'Patch reefs grew in a clear tropical sea, much like the Bahamas today.',
     fauna:
       'Honeycomb and chain corals sheltered sea lilies, brachiopods and the trilobite Calymene.',
-    flora: 'Algae bound the reefs together. On distant shores grew tiny Cooksonia.',
+    flora: 'Algae bound the reefs together. Tiny Cooksonia grew on distant shores.',
   },
   'lower-ludlow': {
     name: 'Lower Ludlow Shales',
@@ -150,7 +152,8 @@ export const OLDER_ROCKS = {
     pattern: 'limestone',
     scene: 'silurianSea',
     environment: 'The water grew shallow and warm again, and storms swept shells into banks.',
-    fauna: 'Brachiopods thrived, among them wrinkled Leptaena and the big, ribbed Kirkidium.',
+    fauna:
+      'Brachiopods thrived, among them wrinkled Leptaena and the big, ribbed Kirkidium. Nautiloids cruised overhead.',
     flora: 'Algae coated the shells and stones of the sunlit sea bed.',
   },
   'upper-ludlow': {
@@ -162,7 +165,8 @@ export const OLDER_ROCKS = {
     pattern: 'mudstone',
     scene: 'silurianShore',
     environment: 'Silt and sand slowly filled the sea as the coast crept nearer.',
-    fauna: 'Small brachiopods lived in crowds, and early fishes left their scales in the top beds.',
+    fauna:
+      'Sea scorpions prowled over crowds of small brachiopods, and early fishes left their scales.',
     flora: 'Scraps of the first land plants washed in from the shore.',
   },
   'moor-cliffs': {

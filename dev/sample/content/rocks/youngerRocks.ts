@@ -17,15 +17,15 @@ export const YOUNGER_ROCKS = {
   },
   etruria: {
     name: 'Etruria Formation',
-    lithology: 'Mottled red and grey mudstone with pebbly sandstone',
+    lithology: 'Blotchy red and grey clay, with beds of pebbly grit',
     ageRangeMa: [314, 310],
     colorHex: '#b79aa0',
     stoneColorHex: '#96675c',
     pattern: 'mudstone',
-    scene: 'carboniferousRiverPlain',
+    scene: 'drainedFloodplain',
     environment:
       'The land rose and the swamps drained, leaving a river plain with rusty red soils.',
-    fauna: 'Fossils are rare, because bones and shells rotted in the airy soil.',
+    fauna: 'Fossils are rare, because bones and shells rotted in the well-drained soil.',
     flora: 'Seed ferns grew on the plain, and traces of roots remain.',
   },
   halesowen: {
@@ -38,7 +38,8 @@ export const YOUNGER_ROCKS = {
     scene: 'coalSwamp',
     environment:
       'Broad, sandy rivers crossed a wet floodplain, with patches of swamp between them.',
-    fauna: 'Tiny coiled tubes, long known as Spirorbis, are common in the old lake beds.',
+    fauna:
+      'Tiny coiled tubes, long known as Spirorbis, lived in the lakes. Giant insects flew in the forests of the time.',
     flora: 'Tree ferns, seed ferns and horsetails crowded the damp ground.',
   },
   salop: {
@@ -62,8 +63,8 @@ export const YOUNGER_ROCKS = {
     pattern: 'conglomerate',
     scene: 'flashFloodFans',
     environment: 'Flash floods tore rubble from desert hills and dumped it in fans at their feet.',
-    fauna: 'No fossils have been found. Little could survive in such violent floods.',
-    flora: 'None has been found, and the hills were probably almost bare.',
+    fauna: 'No fossils have been found. Floods of rubble seldom preserve bones or shells.',
+    flora: 'No plant fossils are known, and the hills were probably almost bare.',
   },
   bridgnorth: {
     name: 'Bridgnorth Sandstone',
@@ -75,7 +76,7 @@ export const YOUNGER_ROCKS = {
     scene: 'desertDunes',
     environment: 'Wind piled sand into great dunes, deep inside the supercontinent of Pangaea.',
     fauna: 'The dunes kept no fossils. Sail-backed Dimetrodon hunted in wetter lands.',
-    flora: 'None has been found. Shifting sand gave roots no hold.',
+    flora: 'No plant fossils are known. Shifting sand gave roots no hold.',
   },
   chester: {
     name: 'Chester Formation',
@@ -87,7 +88,7 @@ export const YOUNGER_ROCKS = {
     scene: 'braidedRiver',
     environment: 'A powerful braided river rolled pebbles northwards across the desert.',
     fauna: 'Fossils are very rare. Life was still recovering from the greatest mass extinction.',
-    flora: 'None has been found among the shifting gravel bars.',
+    flora: 'No plant fossils are known from the shifting gravel bars.',
   },
   wildmoor: {
     name: 'Wildmoor Sandstone',
@@ -99,18 +100,19 @@ export const YOUNGER_ROCKS = {
     scene: 'braidedRiver',
     environment: 'Shallow, sandy rivers ran after rain and dried up in between.',
     fauna: 'Fossils are very rare in these dry river beds.',
-    flora: 'None has been found, though plants may have lined the channels.',
+    flora: 'No plant fossils are known, though greenery may have lined the channels.',
   },
   helsby: {
     name: 'Helsby Sandstone',
-    lithology: 'Red-brown sandstone with pebbles and mudstone',
+    lithology: 'Pebbly, red-brown sandstone with muddy layers',
     ageRangeMa: [247, 241.464],
     colorHex: '#e2909b',
     stoneColorHex: '#b0715a',
     pattern: 'sandstone',
     scene: 'triassicRiverPlain',
     environment: 'Rivers looped across a hot, dry plain and kept their banks green.',
-    fauna: 'Beaked rhynchosaurs, big amphibians and scorpions, and the hunter Bromsgroveia.',
+    fauna:
+      'The hunter Bromsgroveia stalked beaked rhynchosaurs, while big amphibians lurked in the rivers.',
     flora: 'Conifers and horsetails grew near the water.',
   },
   'mercia-mudstone': {
@@ -132,9 +134,10 @@ export const YOUNGER_ROCKS = {
     colorHex: '#9a6fae',
     stoneColorHex: '#55575c',
     pattern: 'mudstone',
-    scene: 'jurassicSea',
+    scene: 'rhaetianSea',
     environment: 'A shallow sea spilled over the desert at the very end of the Triassic.',
-    fauna: 'Ichthyosaurs and bivalves. One thin bed is packed with fish teeth and bones.',
+    fauna:
+      'Ichthyosaurs swam over beds of bivalves. One thin bed is packed with fish teeth and bones.',
     flora: 'Algae built mounds in the lagoons, and conifers grew ashore.',
   },
   lias: {
@@ -151,14 +154,15 @@ export const YOUNGER_ROCKS = {
   },
   'river-terraces': {
     name: 'River Terraces',
-    lithology: 'Sand, gravel and silt, with wind-blown sand',
+    lithology: 'Loose gravel, sand and silt',
     ageRangeMa: [0.45, 0.0117],
     colorHex: '#f1e3a1',
     stoneColorHex: '#c2a878',
     pattern: 'conglomerate',
     scene: 'iceAgeRiver',
     environment: 'Meltwater rivers spread sheets of gravel, then cut down and left them as steps.',
-    fauna: 'Mammoths, woolly rhinos and reindeer, with hippos during one warm spell.',
-    flora: 'Tundra grasses, sedges and dwarf birch.',
+    fauna:
+      'Herds of mammoths and reindeer grazed beside woolly rhinos. Hippos came in one warm spell.',
+    flora: 'Only grasses, sedges and knee-high birch could stand the cold.',
   },
 } satisfies Record<string, RockUnitDefinition>;

@@ -11,7 +11,7 @@ export const DAY_WALKS: WalkDefinition[] = [
     start: { name: 'Wynds Point', facilities: ['parking', 'toilet', 'cafe'] },
     stages: [
       {
-        via: `Herefordshire Beacon; Clutter's Cave; 52.0505,-2.3462; Swinyard Hill; Gullet Quarry;
+        via: `Herefordshire Beacon; Clutter’s Cave; 52.0505,-2.3462; Swinyard Hill; Gullet Quarry;
           52.037,-2.3475; Midsummer Hill; Eastnor Obelisk; 52.043,-2.3685; 52.048,-2.361;
           52.0535,-2.3668; 52.0575,-2.3695; 52.0612,-2.3665; 52.0595,-2.359; 52.0618,-2.353`,
         end: { name: 'Wynds Point', facilities: [] },
@@ -39,7 +39,7 @@ export const DAY_WALKS: WalkDefinition[] = [
       target: '52.058,-2.35',
       light: 'midday',
       setting: 'pasture',
-      features: [{ kind: 'fork', side: 'right' }],
+      features: [{ kind: 'fork', side: 'right', branchSurface: 'earth' }],
     },
   },
   {
@@ -89,7 +89,7 @@ export const DAY_WALKS: WalkDefinition[] = [
     start: { name: 'North Quarry', facilities: ['parking', 'toilet'] },
     stages: [
       {
-        via: `52.1155,-2.3295; 52.1095,-2.3295; St Ann's Well; North Hill; 52.1115,-2.3435; Worcestershire Beacon; Earnslaw Quarry;
+        via: `52.1155,-2.3295; 52.1095,-2.3295; St Ann’s Well; North Hill; 52.1115,-2.3435; Worcestershire Beacon; Earnslaw Quarry;
           Wyche Cutting; 52.0985,-2.3545; 52.101,-2.372; 52.1035,-2.386; Mathon; 52.1155,-2.384; 52.117,-2.366; 52.126,-2.353;
           Tank Quarry`,
         end: { name: 'North Quarry', facilities: [] },

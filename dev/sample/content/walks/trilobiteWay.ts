@@ -3,7 +3,7 @@ import type { WalkDefinition } from './types';
 export const TRILOBITE_WAY: WalkDefinition = {
   walkId: 'trilobite-way',
   title: 'Trilobite Way',
-  region: 'Shropshire to Gloucestershire',
+  region: 'Shropshire, Worcestershire, Herefordshire, Gloucestershire',
   difficulty: 'hard',
   summary:
     'Walk from the red desert cliffs of Bridgnorth to the Jurassic sea bed under Gloucester Cathedral. In between lie coal swamps, coral reefs and the roots of volcanoes nearly 700 million years old.',
@@ -42,11 +42,11 @@ export const TRILOBITE_WAY: WalkDefinition = {
       end: { name: 'Alfrick', facilities: ['parking'] },
     },
     {
-      via: "Knapp and Papermill; 52.16,-2.374; 52.152,-2.36; 52.144,-2.377; Whitman's Hill Quarry; 52.131,-2.352; Tank Quarry; North Quarry",
+      via: 'Knapp and Papermill; 52.16,-2.374; 52.152,-2.36; 52.144,-2.377; 52.1339,-2.3662; 52.131,-2.352; Tank Quarry; North Quarry',
       end: { name: 'Great Malvern', facilities: ['parking', 'toilet', 'cafe'] },
     },
     {
-      via: "St Ann's Well; North Hill; Worcestershire Beacon; Wyche Cutting; Pinnacle Hill",
+      via: 'St Ann’s Well; North Hill; Worcestershire Beacon; Wyche Cutting; Pinnacle Hill',
       end: { name: 'Colwall', facilities: ['parking', 'cafe'] },
     },
     {
@@ -66,7 +66,7 @@ export const TRILOBITE_WAY: WalkDefinition = {
       end: { name: 'Newent', facilities: ['parking', 'toilet', 'cafe'] },
     },
     {
-      via: "51.914,-2.412; Clifford's Mesne; 51.9,-2.451; May Hill; Huntley Quarry",
+      via: '51.914,-2.412; Clifford’s Mesne; 51.9,-2.451; May Hill; Huntley Quarry',
       end: { name: 'Huntley', facilities: ['parking'] },
     },
     {

@@ -22,13 +22,13 @@ describe('writePictures', () => {
     ['overlay.png', { format: 'png', hasAlpha: true }],
   ])('writes %s in the format of its extension', async (fileName, expectedMetadata) => {
     const outputPath = join(outputDirectory, fileName);
-    await writePictures([{ svg: drawSvg, outputPath }], () => {});
+    await writePictures([{ drawSvg: drawSvg, outputPath }], () => {});
     expect(await sharp(outputPath).metadata()).toMatchObject(expectedMetadata);
   });
 
   it('reports progress once for each job', async () => {
     const jobs = ['1.jpg', '2.jpg'].map((name) => ({
-      svg: drawSvg,
+      drawSvg: drawSvg,
       outputPath: join(outputDirectory, name),
     }));
     const onProgress = jest.fn();

@@ -73,8 +73,7 @@ export function drawCambrianShore(random: Random): Markup {
   return [
     drawShore(random, '#9c8488'),
     populateArea(random, { count: 3, x: [480, 1100], y: [380, 430], scale: 0.36 }, drawJellyfish),
-    drawShellBed(random, 12),
-    drawTrilobites(random, 1, 0.13),
+    drawShellBed(random, 26),
   ];
 }
 
@@ -127,9 +126,7 @@ export function drawSilurianSea(random: Random): Markup {
     drawShellBed(random, 30),
     drawThickets(random, 0.6, drawHornCoral),
     drawTrilobites(random, 2, 0.15),
-    random.getBoolean(0.5)
-      ? placeSubject(random, [620, 280], 0.48, drawSeaScorpion(), 98)
-      : placeSubject(random, [620, 280], 0.52, drawNautiloid(), 10),
+    placeSubject(random, [620, 280], 0.52, drawNautiloid(), 10),
   ];
 }
 
@@ -160,6 +157,16 @@ export function drawMuddyShelf(random: Random): Markup {
     drawShellBed(random, 12),
     drawTrilobites(random, 3, 0.14),
     placeSubject(random, [580, 270], 0.46, drawNautiloid(), random.getNumber(-6, 16)),
+  ];
+}
+
+export function drawRhaetianSea(random: Random): Markup {
+  return [
+    drawOpenSea(random, ['#94d0c0', '#48989c', '#2c6470'], '#74787c'),
+    drawThickets(random, 0.8, drawSeaweed),
+    populateArea(random, { count: 26, y: [560, 700], scale: 0.3 }, drawOyster),
+    placeSubject(random, [1010, 190], 0.24, drawIchthyosaur(), 6),
+    placeSubject(random, [540, 320], 0.62, drawIchthyosaur(), 8),
   ];
 }
 

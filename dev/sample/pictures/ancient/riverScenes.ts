@@ -125,6 +125,20 @@ export function drawCoalSwamp(random: Random): Markup {
   ];
 }
 
+export function drawDrainedFloodplain(random: Random): Markup {
+  return [
+    drawSky(random, BLUE_SKY, 5),
+    drawMountains(random, 120, '#a8bcc4'),
+    drawPlain(random, '#a8705c'),
+    populateArea(random, { count: 22, y: [366, 384], scale: 0.2 }, drawTreeFern),
+    drawChannel(random, [560, 620], 420, RIVER_COLOR),
+    populateArea(random, { count: 4, x: [780, 1260], y: [420, 480], scale: 0.45 }, drawHorsetail),
+    populateArea(random, { count: 3, x: [0, 320], y: [470, 580], scale: 0.8 }, drawTreeFern),
+    populateArea(random, { count: 4, x: [900, 1280], y: [560, 700], scale: 0.8 }, drawFern),
+    populateArea(random, { count: 2, x: [0, 280], y: [640, 710], scale: 0.8 }, drawFern),
+  ];
+}
+
 export function drawCarboniferousRiverPlain(random: Random): Markup {
   return [
     drawSky(random, BLUE_SKY, 4),
@@ -137,7 +151,6 @@ export function drawCarboniferousRiverPlain(random: Random): Markup {
     populateArea(random, { count: 2, x: [20, 280], y: [520, 600], scale: 0.95 }, drawTreeFern),
     populateArea(random, { count: 3, x: [1060, 1270], y: [450, 520], scale: 0.65 }, drawHorsetail),
     populateArea(random, { count: 3, x: [0, 360], y: [620, 700], scale: 0.7 }, drawFern),
-    placeSubject(random, [780, 250], 0.22, drawMeganeura(), -30),
   ];
 }
 

@@ -1,9 +1,8 @@
 import { createDocument, joinMarkup, type Markup, placeMarkup } from '../svg/elements';
 import type { Organism } from '../types';
-import { drawAnomalocaris, drawMeganeura, drawSeaScorpion, drawTrilobite } from './arthropods';
+import { drawAnomalocaris, drawMeganeura, drawTrilobite } from './arthropods';
 import { drawCharnia } from './charnia';
 import { drawAmmonite, drawNautiloid } from './molluscs';
-import { drawCephalaspis, drawIchthyosaur } from './swimmers';
 import { drawDimetrodon, drawMammoth, drawRhynchosaur } from './tetrapods';
 
 const WIDTH = 1060;
@@ -32,17 +31,14 @@ const OVERLAYS: Record<Organism, { draw(): Markup; top: number; bottom: number }
   charnia: { draw: drawCharniaGroup, top: -970, bottom: 60 },
   anomalocaris: { draw: drawAnomalocaris, top: -240, bottom: 280 },
   trilobite: { draw: drawTrilobite, top: -490, bottom: 490 },
-  seaScorpion: { draw: drawSeaScorpion, top: -500, bottom: 470 },
   nautiloid: {
     draw: () => placeMarkup({ at: [0, 0], rotationDeg: 16 }, drawNautiloid()),
     top: -180,
     bottom: 300,
   },
-  cephalaspis: { draw: drawCephalaspis, top: -240, bottom: 240 },
   meganeura: { draw: drawMeganeura, top: -320, bottom: 410 },
   dimetrodon: { draw: drawDimetrodon, top: -590, bottom: 40 },
   rhynchosaur: { draw: drawRhynchosaur, top: -370, bottom: 40 },
-  ichthyosaur: { draw: drawIchthyosaur, top: -300, bottom: 280 },
   ammonite: {
     draw: () => placeMarkup({ at: [90, 0], scale: 1.2 }, drawAmmonite()),
     top: -400,

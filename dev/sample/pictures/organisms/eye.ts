@@ -1,7 +1,7 @@
 import { fillCircles, type Markup } from '../svg/elements';
 import type { Point } from '../svg/geometry';
 
-export const PUPIL_COLOR = '#22202a';
+const PUPIL_COLOR = '#22202a';
 
 export function drawEye([x, y]: Point, radius: number, irisColor = '#fffaf0'): Markup {
   return [

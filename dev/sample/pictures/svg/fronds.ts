@@ -3,7 +3,7 @@ import { offsetPoint, type Point, sampleRange } from './geometry';
 import { traceLeaf } from './pathData';
 
 /** Returns a feather-shaped frond that leaves `base` at `angleDeg` from upright and arches over. */
-export function traceFrond(base: Point, angleDeg: number, length: number): string[] {
+function traceFrond(base: Point, angleDeg: number, length: number): string[] {
   const pairCount = 9;
   let node = base;
   return sampleRange(0, 1, pairCount, (fraction) => {

@@ -1,10 +1,12 @@
 /** Structures across the route, in centimetres, centred on it. */
+import { interpolate } from '@/utils/geodesy/interpolate';
+
 import { mixColors } from '../svg/color';
 import { fillPath, type Markup, mirrorMarkup, strokePath } from '../svg/elements';
 import { createArray, type Point, sampleRange } from '../svg/geometry';
-import { traceCurve, tracePolygon } from '../svg/pathData';
+import { traceCurve, traceLine, tracePolygon } from '../svg/pathData';
 import { createWave } from '../svg/scatter';
-import type { CrossingKind } from '../types';
+import { type CrossingKind, MIN_TURN_DEG } from '../types';
 import {
   createScaledSprite,
   createSprite,
@@ -16,9 +18,10 @@ import {
 import { getLineX, type RouteLayout } from './route';
 import { DARK_TIMBER_COLOR, drawPost, drawWaymark, TIMBER_COLOR } from './signs';
 import { drawShrub } from './trees';
-import { fillWater, isInWater } from './water';
+import { fillWater, getCrossedBanksY, isInWater, RIVER_BANKS_Y } from './water';
 
 const LIGHT_TIMBER_COLOR = '#c49c68';
+const STEEL_COLOR = '#2c5446';
 
 function drawGate(): Markup {
   const bars = 'M-124 -118H124M-124 -88H124M-124 -62H124M-124 -40H124M-124 -20H124';
@@ -80,36 +83,43 @@ function drawFootbridge(): Markup {
   ];
 }
 
-function drawSteps(): Markup {
-  const steps = createArray(7, (index) => {
-    const [y, halfWidth] = [-84 + index * (16 + index), 52 + index * 8];
-    return [
-      fillPath(
-        `M${-halfWidth} ${y}h${halfWidth * 2}l8 ${20 + index}H${-halfWidth - 8}Z`,
-        '#d8bc90',
-      ),
-      strokePath(`M${-halfWidth} ${y}H${halfWidth}`, DARK_TIMBER_COLOR, 7 + index),
-    ];
-  });
+/** Draws a steel truss bridge that spans `RIVER_BANKS_Y` at x = 0, in view coordinates. */
+function drawRiverBridge(): Markup {
+  const [farY, nearY] = [RIVER_BANKS_Y[0] - 22, RIVER_BANKS_Y[1] + 34];
+  const projectEdge = (y: number, heightM: number): Point => [
+    1.15 * getUnitsPerMetre(y),
+    y - heightM * getUnitsPerMetre(y),
+  ];
+  const postsY = sampleRange(0, 1, 7, (fraction) => interpolate(farY, nearY, fraction ** 1.6));
+  const planks = sampleRange(farY, nearY, 18, (y) => traceLine([[0, y], projectEdge(y, 0)]));
+  const traceRail = (heightM: number): string =>
+    traceLine([projectEdge(farY, heightM), projectEdge(nearY, heightM)]);
+  const posts = postsY.map((y) => traceLine([projectEdge(y, 0), projectEdge(y, 1.3)]));
+  const braces = traceLine(postsY.map((y, index) => projectEdge(y, index % 2 === 0 ? 0 : 1.3)));
+  const deck = tracePolygon([[-1, farY], projectEdge(farY, 0), projectEdge(nearY, 0), [-1, nearY]]);
   return [
-    steps,
-    strokePath('M62 -80V-150M86 -24V-112M116 56V-52', DARK_TIMBER_COLOR, 10),
-    strokePath('M60 -150L118 -54', TIMBER_COLOR, 9),
+    mirrorMarkup(fillPath(deck, LIGHT_TIMBER_COLOR)),
+    mirrorMarkup([
+      strokePath(planks, TIMBER_COLOR, 2),
+      strokePath(braces, STEEL_COLOR, 6),
+      strokePath([posts, traceRail(0), traceRail(1.3)], STEEL_COLOR, 11),
+    ]),
+    drawWaymark(projectEdge(nearY, 1), 18),
   ];
 }
 
-const DRAW_CROSSING: Record<CrossingKind, () => Markup> = {
+const DRAW_CROSSING: Record<Exclude<CrossingKind, 'riverBridge'>, () => Markup> = {
   gate: drawGate,
   kissingGate: drawKissingGate,
   stile: drawStile,
   footbridge: drawFootbridge,
-  steps: drawSteps,
 };
 
 /** Creates a hedge or a fence that runs from each side of the crossing to the edge of the view. */
 function createBoundary(context: ViewContext, centerX: number): Sprite[] {
-  const { random, palette, halfWidth } = context;
-  const isHedge = random.getBoolean(0.55);
+  const { scene, random, palette, halfWidth } = context;
+  // A hedge would hide a turn beyond the crossing.
+  const isHedge = Math.abs(scene.bendDeg) < MIN_TURN_DEG && random.getBoolean(0.55);
   const hedgeColor = mixColors(random.pickItem(palette.foliage), '#4c7c40', 0.5);
   const unit = getUnitsPerMetre(CROSSING_Y);
   const drawFence = (): Markup => [
@@ -127,22 +137,27 @@ function createBoundary(context: ViewContext, centerX: number): Sprite[] {
   );
 }
 
-export function drawStream(context: ViewContext): Markup {
+export function drawCrossedWater(context: ViewContext): Markup {
+  const banksY = getCrossedBanksY(context);
+  if (!banksY) return '';
   const { random, halfWidth } = context;
+  const [farY, nearY] = banksY;
   const getWave = createWave(random, 520);
-  const createLine = (offsetY: number): Point[] =>
+  const createLine = (y: number): Point[] =>
     sampleRange(-halfWidth, halfWidth, 50, (x) => [
       x,
-      CROSSING_Y + offsetY + getWave(x) * Math.min(22, Math.abs(x) / 14),
+      y + getWave(x) * Math.min(22, Math.abs(x) / 14),
     ]);
   const traceBand = (fromY: number, toY: number): string =>
     tracePolygon([...createLine(fromY), ...createLine(toY).reverse()]);
-  const ripples = createArray(9, (index) =>
-    traceCurve(createLine(random.getNumber(-16, 22)).slice(index * 5, index * 5 + 4)),
-  );
+  const ripples = createArray(Math.round((nearY - farY) / 7), () => {
+    const startIndex = random.getInteger(0, 46);
+    const line = createLine(random.getNumber(farY + 14, nearY - 12));
+    return traceCurve(line.slice(startIndex, startIndex + 4));
+  });
   return [
-    fillPath(traceBand(-42, 38), '#5c5238'),
-    fillWater(context, traceBand(-30, 34)),
+    fillPath(traceBand(farY - 12, nearY + 4), '#5c5238'),
+    fillWater(context, traceBand(farY, nearY)),
     strokePath(ripples, '#ffffff80', 3),
   ];
 }
@@ -152,8 +167,8 @@ export function createCrossingSprites(
   layout: RouteLayout,
   kind: CrossingKind,
 ): Sprite[] {
+  if (kind === 'riverBridge') return [{ baseY: RIVER_BANKS_Y[1], markup: drawRiverBridge() }];
   const x = getLineX(layout.line, CROSSING_Y);
   const crossing = createScaledSprite([x, CROSSING_Y], DRAW_CROSSING[kind]());
-  const hasBoundary = kind !== 'footbridge' && kind !== 'steps';
-  return hasBoundary ? [...createBoundary(context, x), crossing] : [crossing];
+  return kind === 'footbridge' ? [crossing] : [...createBoundary(context, x), crossing];
 }

@@ -1,7 +1,7 @@
 import { createDocument } from '../svg/elements';
 import type { ViewScene } from '../types';
 import { createViewContext, VIEW_HEIGHT } from './context';
-import { drawStream } from './crossings';
+import { drawCrossedWater } from './crossings';
 import { createFeatureSprites } from './features';
 import { drawGround, drawGroundCover } from './groundCover';
 import { createRouteLayout, drawRoute } from './route';
@@ -9,7 +9,7 @@ import { createSettingSprites } from './settings';
 import { drawSky } from './sky';
 import { drawSkyline } from './skyline';
 import { createVergeSprites } from './verges';
-import { createWaterSprites, drawWaters, hasStream } from './water';
+import { createWaterSprites, drawWaters } from './water';
 import { drawCanopy, drawDappledLight, drawWoodBackdrop } from './woodland';
 
 const HEIGHT_PX = 1000;
@@ -32,7 +32,7 @@ function drawScene(scene: ViewScene, aspectRatio: number): string {
     drawRoute(context, layout),
     isWood ? drawDappledLight(context) : '',
     drawGroundCover(context, layout),
-    hasStream(context) ? drawStream(context) : '',
+    drawCrossedWater(context),
     drawWaters(context),
     sprites.map(({ markup }) => markup),
     isWood ? drawCanopy(context) : '',

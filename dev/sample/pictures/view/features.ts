@@ -10,7 +10,7 @@ import {
   type ViewContext,
 } from './context';
 import { createCrossingSprites } from './crossings';
-import { drawCafe, drawFarm, drawPub, drawToilets } from './landmarks/houses';
+import { drawCafe, drawFarm, drawToilets } from './landmarks/houses';
 import { drawColliery, drawLimeKiln } from './landmarks/industry';
 import {
   drawCastle,
@@ -56,7 +56,6 @@ const LANDMARKS: Record<LandmarkKind | 'railway', Landmark> = {
   headframe: { ...MIDDLE_DISTANCE, offsetX: 350, draw: drawColliery },
   limeKiln: { ...MIDDLE_DISTANCE, draw: drawLimeKiln },
   obelisk: { ...MIDDLE_DISTANCE, offsetX: 310, draw: drawObelisk },
-  pub: { ...MIDDLE_DISTANCE, draw: drawPub },
   station: { ...MIDDLE_DISTANCE, draw: drawStation },
   toilets: { ...MIDDLE_DISTANCE, draw: drawToilets },
   cathedral: { ...ON_CREST, draw: drawCathedral },
@@ -105,7 +104,6 @@ export function createFeatureSprites(
     // `createWaterSprites` places the objects that belong to water.
     case 'river':
     case 'canal':
-    case 'lake':
       return [];
     default:
       return [createLandmarkSprite(context, LANDMARKS[feature.kind], feature.side)];

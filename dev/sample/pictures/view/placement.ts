@@ -5,7 +5,7 @@ import type { Range } from '../svg/scatter';
 import type { ViewFeature } from '../types';
 import { getSideSign, type ViewContext } from './context';
 import { isNearRoute, type RouteLayout } from './route';
-import { isInStream, isInWater } from './water';
+import { isInCrossedWater, isInWater } from './water';
 
 export interface Clearance {
   /** The distance to keep from the edge of the route. */
@@ -31,7 +31,7 @@ export function isGroundFree(
     y > context.getCrestY(x) &&
     !isNearRoute(layout, point, marginM) &&
     !isInWater(context, point) &&
-    !isInStream(context, point) &&
+    !isInCrossedWater(context, point) &&
     !(isTall && context.scene.features.some((feature) => isFeatureHidden(feature, x)))
   );
 }

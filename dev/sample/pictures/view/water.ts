@@ -26,39 +26,27 @@ import {
 } from './context';
 import { drawCanalBridge, drawNarrowboat } from './landmarks/transport';
 
-type WaterKind = 'river' | 'canal' | 'lake';
+export const RIVER_BANKS_Y: Range = [775, 1050];
+const STREAM_BANKS_Y: Range = [CROSSING_Y - 30, CROSSING_Y + 34];
+const BANK_MARGIN = 32;
 
-interface WaterShape {
-  yRange: Range;
-  /** Returns the distances from the centre of the view to the near bank and the far bank. */
-  getBanks(y: number): Range;
-}
+type WaterKind = 'river' | 'canal';
 
-const SHAPES: Record<WaterKind, WaterShape> = {
-  river: {
-    yRange: [CREST_Y - 25, VIEW_HEIGHT],
-    getBanks: (y) => {
-      const depth = y - CREST_Y;
-      const meander = 45 * Math.cos(depth / 42) * Math.exp(-depth / 400);
-      return [170 + depth * 0.66 + meander, 215 + Math.max(0, depth + 10) ** 1.25 * 1.7 + meander];
-    },
+const WATER_ROWS: Range = [CREST_Y - 25, VIEW_HEIGHT];
+
+/** Each returns the distances from the centre of the view to the near bank and the far bank. */
+const GET_BANKS: Record<WaterKind, (y: number) => Range> = {
+  river: (y) => {
+    const depth = y - CREST_Y;
+    const meander = 45 * Math.cos(depth / 42) * Math.exp(-depth / 400);
+    return [170 + depth * 0.66 + meander, 215 + Math.max(0, depth + 10) ** 1.25 * 1.7 + meander];
   },
-  canal: {
-    yRange: [CREST_Y - 25, VIEW_HEIGHT],
-    getBanks: (y) => [205 + (y - CREST_Y) * 0.5, 340 + (y - CREST_Y) * 2],
-  },
-  lake: {
-    yRange: [730, 990],
-    getBanks: (y) => {
-      const halfWidth = 450 * Math.sqrt(Math.max(0, 1 - ((y - 860) / 130) ** 2));
-      return [680 - halfWidth + 16 * Math.sin(y / 17), 680 + halfWidth];
-    },
-  },
+  canal: (y) => [205 + (y - CREST_Y) * 0.5, 340 + (y - CREST_Y) * 2],
 };
 
 function listWaters({ scene }: ViewContext): { kind: WaterKind; sign: number }[] {
   return scene.features.flatMap((feature) =>
-    feature.kind === 'river' || feature.kind === 'canal' || feature.kind === 'lake'
+    feature.kind === 'river' || feature.kind === 'canal'
       ? { kind: feature.kind, sign: getSideSign(feature.side) }
       : [],
   );
@@ -66,17 +54,21 @@ function listWaters({ scene }: ViewContext): { kind: WaterKind; sign: number }[]
 
 export function isInWater(context: ViewContext, [x, y]: Point): boolean {
   return listWaters(context).some(({ kind, sign }) => {
-    const [near, far] = SHAPES[kind].getBanks(y);
+    const [near, far] = GET_BANKS[kind](y);
     return x * sign > near - 25 && x * sign < far + 25;
   });
 }
 
-export function hasStream({ scene }: ViewContext): boolean {
-  return scene.features.some(({ kind }) => kind === 'footbridge');
+/** The rows of the far bank and the near bank of the water that the route crosses, if any. */
+export function getCrossedBanksY({ scene }: ViewContext): Range | undefined {
+  const kinds = scene.features.map(({ kind }) => kind);
+  if (kinds.includes('riverBridge')) return RIVER_BANKS_Y;
+  return kinds.includes('footbridge') ? STREAM_BANKS_Y : undefined;
 }
 
-export function isInStream(context: ViewContext, [, y]: Point): boolean {
-  return hasStream(context) && Math.abs(y - CROSSING_Y) < 64;
+export function isInCrossedWater(context: ViewContext, [, y]: Point): boolean {
+  const banksY = getCrossedBanksY(context);
+  return banksY !== undefined && y > banksY[0] - BANK_MARGIN && y < banksY[1] + BANK_MARGIN;
 }
 
 export function fillWater({ palette }: ViewContext, pathData: string): Markup {
@@ -87,15 +79,15 @@ export function fillWater({ palette }: ViewContext, pathData: string): Markup {
 export function drawWaters(context: ViewContext): Markup {
   const { random, palette, getCrestY } = context;
   return listWaters(context).map(({ kind, sign }) => {
-    const { yRange, getBanks } = SHAPES[kind];
+    const getBanks = GET_BANKS[kind];
     const createBank = (index: 0 | 1): Point[] =>
-      sampleRange(...yRange, 60, (y) => {
+      sampleRange(...WATER_ROWS, 60, (y) => {
         const x = sign * getBanks(y)[index];
         return [x, Math.max(y, getCrestY(x))];
       });
     const outline = tracePolygon([...createBank(0), ...createBank(1).reverse()]);
     const ripples = createArray(46, () => {
-      const y = random.getNumber(740, yRange[1] - 20);
+      const y = random.getNumber(740, VIEW_HEIGHT - 20);
       const [near, far] = getBanks(y);
       const x = interpolate(near + 20, Math.min(far, 900) - 60, random.getFraction());
       return `M${formatPoint([sign * x, y])}h${sign * getUnitsPerMetre(y) * random.getNumber(0.15, 0.6)}`;
@@ -130,7 +122,7 @@ function drawReeds({ palette }: ViewContext): Markup {
 export function createWaterSprites(context: ViewContext): Sprite[] {
   const { random } = context;
   return listWaters(context).flatMap(({ kind, sign }) => {
-    const { getBanks } = SHAPES[kind];
+    const getBanks = GET_BANKS[kind];
     if (kind === 'canal') {
       return [
         createSprite([sign * 310, 728], 0.72, drawCanalBridge()),

@@ -10,16 +10,31 @@ describe('describeFork', () => {
     [-80, 0, 'Turn left at the fingerpost', 'right'],
   ])('describes a turn of %i° beside a branch at %i°', (turnDeg, bearingDeg, heading, side) => {
     expect(
-      describeFork({ cameraBearingDeg: 0, turnDeg }, { wayClass: 'path', bearingDeg }),
+      describeFork(
+        { cameraBearingDeg: 0, turnDeg, surface: 'earth' },
+        { wayClass: 'path', bearingDeg },
+      ),
     ).toMatchObject({
       heading,
       feature: { side },
     });
   });
 
+  it('shows a road as a lane', () => {
+    expect(
+      describeFork(
+        { cameraBearingDeg: 0, turnDeg: 0, surface: 'earth' },
+        { wayClass: 'unclassified', bearingDeg: 50 },
+      ),
+    ).toMatchObject({ feature: { branchSurface: 'lane' } });
+  });
+
   it('omits a branch behind the camera', () => {
     expect(
-      describeFork({ cameraBearingDeg: 0, turnDeg: 0 }, { wayClass: 'path', bearingDeg: 160 }),
+      describeFork(
+        { cameraBearingDeg: 0, turnDeg: 0, surface: 'earth' },
+        { wayClass: 'path', bearingDeg: 160 },
+      ),
     ).toBeUndefined();
   });
 });

@@ -57,17 +57,6 @@ function drawPicnicTable(x: number, parasolColor: string): Markup {
   ]);
 }
 
-export function drawPub(): Markup {
-  return [
-    drawHouse(LIMEWASH_COLOR, TILE_COLOR, '#7a2a26'),
-    drawPoleSign(-190, '#7a2a26', [
-      fillPath('M-12 -12H8V15H-12Z', '#f2c24a'),
-      strokePath('M8 -5h7v12h-7M-11 -13H7', '#fff8e8', 4),
-    ]),
-    drawPicnicTable(110, '#2f6a58'),
-  ];
-}
-
 export function drawCafe(): Markup {
   const stripes = createArray(5, (index) => `M${-80 + index * 42} -88h21l3 24q-12 10-24 0Z`);
   return [

@@ -60,7 +60,7 @@ function drawCarriage(left: number): Markup {
 }
 
 /** Draws a steam train on y = 0 that heads left, with its engine near the origin. */
-export function drawTrain({ random }: ViewContext): Markup {
+function drawTrain({ random }: ViewContext): Markup {
   const steam = createArray(5, (index) =>
     clusterCircles(
       random,
