@@ -16,7 +16,7 @@ import { UnsavedTrackBanner } from './UnsavedTrackBanner';
 export function RecordControl({ walk }: { walk: WalkContent }): ReactElement {
   const { t } = useTranslation();
   const { details } = walk.manifest;
-  const flow = useRecordFlow(details);
+  const flow = useRecordFlow({ walkId: details.walkId, walkTitle: details.title });
   const hasUnsavedChanges = useRecorderState((state) => state.hasUnsavedChanges);
   const session = useRecorderState((state) =>
     state.session?.walkId === details.walkId ? state.session : null,

@@ -1,5 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { InterruptionDialog } from '@/components/recording/InterruptionDialog';
 import { useServices } from '@/context/services/ServicesContext';
@@ -15,6 +16,9 @@ export function RecordingProvider({ children }: PropsWithChildren): ReactElement
   const showToast = useShowToast();
   const isRecording = useRecorderState(({ session }) => session?.state === 'recording');
   const hasUnsavedChanges = useRecorderState((state) => state.hasUnsavedChanges);
+  const interruptedSession = useRecorderState(({ session }) =>
+    session?.interruption ? session : null,
+  );
   const isBackgroundDenied = usePosition(({ access }) => access?.isBackgroundGranted === false);
 
   useEffect(() => {
@@ -34,19 +38,30 @@ export function RecordingProvider({ children }: PropsWithChildren): ReactElement
   );
 
   useEffect(() => {
-    if (!hasUnsavedChanges) return;
+    if (!isRecording || !hasUnsavedChanges) return;
     haptics.playFeedback('warning');
     showToast({
       icon: 'content-save-alert-outline',
       message: t('recording.unsaved.toast'),
       detail: t('recording.unsaved.detail'),
     });
-  }, [haptics, hasUnsavedChanges, showToast, t]);
+  }, [haptics, hasUnsavedChanges, isRecording, showToast, t]);
 
   return (
     <>
-      {children}
-      <InterruptionDialog />
+      <View aria-hidden={interruptedSession !== null} collapsable={false} style={styles.app}>
+        {children}
+      </View>
+      {interruptedSession?.interruption && (
+        <InterruptionDialog
+          session={interruptedSession}
+          interruption={interruptedSession.interruption}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useServices } from '@/context/services/ServicesContext';
 import { useLocationPermission } from '@/hooks/position/useLocationPermission';
 import type { LocationAccess } from '@/services/LocationSource';
-import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
+import type { SessionWalk } from '@/utils/recording/types';
 
 import { useRecordingActions } from './useRecordingActions';
 
@@ -29,7 +29,7 @@ function findAccessProblem(access: LocationAccess): AccessProblem | null {
   return access.isPrecise ? null : 'approximate';
 }
 
-export function useRecordFlow(walk: WalkDetails): RecordFlow {
+export function useRecordFlow(walk: SessionWalk, onStarted?: () => void): RecordFlow {
   const { appLifecycle, locationSource, recorder } = useServices();
   const { requestForegroundPermission, requestBackgroundPermission } = useLocationPermission();
   const { startRecording, finishRecording, showFailure } = useRecordingActions();
@@ -50,9 +50,9 @@ export function useRecordFlow(walk: WalkDetails): RecordFlow {
 
   /** Runs one step, then shows the prompt that it resolves with, or records when there is none. */
   function runStep(step: () => Promise<RecordPrompt | null>): void {
-    void step().then((nextPrompt) => {
+    void step().then(async (nextPrompt) => {
       setPrompt(nextPrompt);
-      if (nextPrompt === null) void startRecording(walk);
+      if (nextPrompt === null && (await startRecording(walk))) onStarted?.();
     }, abortFlow);
   }
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/services/ServicesContext';
 import { useShowToast } from '@/context/toast/ToastProvider';
 import { createRecordingNotification } from '@/utils/recording/notification';
-import type { WalkDetails } from '@/utils/walkPackage/catalogueSchema';
+import type { SessionWalk } from '@/utils/recording/types';
 
 import { useFinishSession } from './useFinishSession';
 
 /** None rejects: each shows a failure as a toast, and resolves with whether it succeeded. */
 interface RecordingActions {
   /** Resumes the open session, or starts one on `walk` when none is open. */
-  startRecording(walk: Pick<WalkDetails, 'walkId' | 'title'>): Promise<boolean>;
+  startRecording(walk: SessionWalk): Promise<boolean>;
   pauseRecording(): Promise<boolean>;
   finishRecording(): Promise<boolean>;
   showFailure(): false;
@@ -46,9 +46,9 @@ export function useRecordingActions(): RecordingActions {
   }
 
   return {
-    startRecording: ({ walkId, title }) =>
+    startRecording: (walk) =>
       recorder
-        .startRecording({ walkId, walkTitle: title }, createRecordingNotification(t))
+        .startRecording(walk, createRecordingNotification(t))
         .then(confirmSuccess, showFailure),
     pauseRecording: () => recorder.pauseRecording().then(confirmSuccess, showFailure),
     finishRecording: () => finishSession().then(confirmSuccess, showFinishFailure),

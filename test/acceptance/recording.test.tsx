@@ -13,8 +13,10 @@ import {
   finishSession,
   getDrawnTrackLines,
   openMyWalks,
+  pressBackButton,
   recordTo,
   relaunchApp,
+  setDatabaseReadOnly,
 } from '@/test/support/trailDriver';
 
 const WITHOUT_BACKGROUND = { deviceState: { isBackgroundGranted: false } };
@@ -77,11 +79,11 @@ describe('while recording', () => {
 
   it('shows a failed write until Retry stores the points', async () => {
     const phone = await launchOnRouteMap();
-    await phone.sqlDatabase.executeScript('PRAGMA query_only = true');
+    await setDatabaseReadOnly(phone, true);
     await recordTo(phone, 300);
     expect(screen.getByText('Track not saved yet')).toBeOnTheScreen();
 
-    await phone.sqlDatabase.executeScript('PRAGMA query_only = false');
+    await setDatabaseReadOnly(phone, false);
     await press('Retry');
 
     expect(screen.queryByText('Track not saved yet')).toBeNull();
@@ -115,6 +117,44 @@ it.each([
 
   expect(await phone.sqlDatabase.queryRows('SELECT state FROM sessions')).toEqual([{ state }]);
   expect(screen.queryByText('Recording paused')).toBeNull();
+});
+
+describe('the notice after a kill', () => {
+  async function launchAfterKill(deviceState = {}) {
+    const phone = await launchOnRouteMap();
+    await recordTo(phone, 100);
+    await setDeviceState(phone, deviceState);
+    await relaunchApp(phone);
+    return phone;
+  }
+
+  it('explains why it cannot resume with an approximate location', async () => {
+    await launchAfterKill({ isPrecise: false });
+
+    await press('Resume recording');
+
+    expect(screen.getByText(/^Your phone is sharing only an approximate/)).toBeOnTheScreen();
+  });
+
+  it('closes on the back button', async () => {
+    const phone = await launchAfterKill();
+
+    await pressBackButton(phone);
+
+    expect(screen.queryByText('Recording paused')).toBeNull();
+  });
+});
+
+it('stays on the map, paused, when the finished session cannot be written', async () => {
+  const phone = await launchOnRouteMap();
+  await recordTo(phone, 300);
+  await setDatabaseReadOnly(phone, true);
+
+  await press('Finish');
+  await press('Finish and save');
+
+  expect(screen.getByText('The session couldn’t be saved')).toBeOnTheScreen();
+  expect(queryButton('Resume')).toHaveTextContent(/0\.3\skm/);
 });
 
 describe('without background permission', () => {

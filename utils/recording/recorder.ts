@@ -11,7 +11,7 @@ import { createPointLog, logFixes } from './pointLog';
 import { advanceClock, createSession, isSilent, startSegment } from './session';
 import { buildFinishedTrack, getTrackDistanceM } from './track';
 import { createTrackOutline, findRocksCrossed } from './trackSummary';
-import type { Interruption, Session, TrackChunk } from './types';
+import type { Interruption, Session, SessionWalk, TrackChunk } from './types';
 
 export interface RecorderState {
   /** The recording or paused session. */
@@ -34,10 +34,7 @@ export interface Recorder {
    */
   reconcileSession(notification: BackgroundNotification): Promise<void>;
   /** Resumes the open session or starts one. Rejects when another walk's session is open. */
-  startRecording(
-    walk: Pick<Session, 'walkId' | 'walkTitle'>,
-    notification: BackgroundNotification,
-  ): Promise<void>;
+  startRecording(walk: SessionWalk, notification: BackgroundNotification): Promise<void>;
   pauseRecording(): Promise<void>;
   acknowledgeInterruption(): Promise<void>;
   retrySave(): Promise<void>;

@@ -17,10 +17,13 @@ export type OutlineLine = [lat: number, lon: number][];
 /** Why a session paused without the user asking. */
 export type Interruption = 'backgrounded' | 'terminated';
 
-export interface Session {
-  id: string;
+export interface SessionWalk {
   walkId: string;
   walkTitle: string;
+}
+
+export interface Session extends SessionWalk {
+  id: string;
   startedAt: string;
   endedAt?: string;
   state: 'recording' | 'paused' | 'finished';
