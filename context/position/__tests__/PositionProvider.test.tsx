@@ -92,7 +92,7 @@ it("makes an open session's walk the active walk", async () => {
   expect(result.current).toBe('beacon-ridge');
 });
 
-it('follows the rock of a virtual walk until it is withdrawn', async () => {
+it('holds the rock of a virtual walk where the walk leaves the mapped geology', async () => {
   const { result, moveTo, rerender } = await renderScreenHook(function usePhotoRock(rockUnit) {
     useVirtualRock(rockUnit ?? null);
     return useCurrentRock();
@@ -101,7 +101,7 @@ it('follows the rock of a virtual walk until it is withdrawn', async () => {
   rerender(secondRock);
   expect(result.current).toEqual({ rockUnit: secondRock, source: 'virtual' });
   rerender(null);
-  expect(result.current.rockUnit).toBe(firstRock);
+  expect(result.current).toEqual({ rockUnit: secondRock, source: 'last' });
 });
 
 it('starts the GPS once the permission request is granted', async () => {
