@@ -42,7 +42,7 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Path blocked', 'radio');
     for (let screenCount = 0; screenCount < 3; screenCount++) await driver.press('Back');
     await driver.openTab('My Walks');
-    await driver.getText('Draft kept').waitFor({ state: 'hidden' });
+    await driver.getText(/^(Draft kept|You’ve stepped)/).waitFor({ state: 'hidden' });
     await captureState('lists', { isMainScreen: true });
     await swipeLeft(driver, FINISHED_SESSION_ROW);
     await captureState('swipe-to-delete');
