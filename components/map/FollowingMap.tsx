@@ -1,11 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { BUTTON_HEIGHT } from '@/constants/layout';
 import { useFollowedPosition } from '@/hooks/map/useFollowedPosition';
 import type { MapView } from '@/hooks/map/useMapView';
 import { useTrackChunks } from '@/hooks/recording/useTrackChunks';
 import type { MapCamera } from '@/services/MapRenderer';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
+import { MAP_CREDIT_CLEARANCE } from './MapCredit';
 import { WalkMap, type WalkMapProps } from './WalkMap';
 
 export interface FollowingMapProps extends Pick<
@@ -15,7 +17,7 @@ export interface FollowingMapProps extends Pick<
   walk: WalkContent;
   view: MapView;
   followZoom: number;
-  /** The height of whatever covers the top of the map, which the walker's dot stays below. */
+  /** The height of the title and banners. The dot is centred between them and the lowest controls. */
   topInset: number;
   bottomInset: number;
 }
@@ -32,7 +34,8 @@ export function FollowingMap({
   const trackChunks = useTrackChunks(mapProps.walk.manifest.details.walkId);
   const center = useFollowedPosition(isFollowing);
   const camera = useMemo((): MapCamera => {
-    const padding = { top: topInset, right: 0, bottom: bottomInset, left: 0 };
+    const bottom = bottomInset + MAP_CREDIT_CLEARANCE + BUTTON_HEIGHT;
+    const padding = { top: topInset, right: 0, bottom, left: 0 };
     return center ? { center, zoom: followZoom, padding } : fixedCamera;
   }, [center, followZoom, topInset, bottomInset, fixedCamera]);
 

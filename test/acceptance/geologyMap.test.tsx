@@ -107,6 +107,16 @@ it('lists the rocks in the key, youngest first', async () => {
   ).toEqual(['Helsby Sandstone', 'Aymestry Limestone', 'Malverns Complex']);
 });
 
+it('gives the lithology of rocks that share a name in the key', async () => {
+  const sameNamedUnits = rockUnits.map((rockUnit) => ({ ...rockUnit, name: 'Unnamed rock' }));
+  await launchOnRouteMap({ walks: [{ ...createTestWalk(), rockUnits: sameNamedUnits }] });
+  await press('Geology');
+
+  await press('Key');
+
+  expect(screen.getByText('Diorite')).toBeVisible();
+});
+
 it('opens the sheet of a rock chosen in the key', async () => {
   await launchOnGeologyMap();
   await press('Key');

@@ -1,12 +1,12 @@
 import type { MapViewport } from '@/services/MapRenderer';
+import { METRES_PER_YARD } from '@/utils/format/quantities';
 import type { UnitSystem } from '@/utils/settings/settings';
 
 const EQUATOR_LENGTH_M = 40_075_017;
 /** MapLibre draws the world this many points wide at zoom 0. */
 const WORLD_WIDTH = 512;
-const METRES_PER_YARD = 0.9144;
 
-export const MAX_SCALE_BAR_WIDTH = 100;
+const MAX_SCALE_BAR_WIDTH = 100;
 
 /** Round distances in ascending order. 440 yards are a quarter of a mile. */
 const DISTANCES_M: Record<UnitSystem, number[]> = {

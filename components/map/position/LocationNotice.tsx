@@ -5,6 +5,7 @@ import { Banner } from '@/components/feedback/Banner';
 import type { IconName } from '@/components/icons/Icon';
 import { useServices } from '@/context/services/ServicesContext';
 import { useShowToast } from '@/context/toast/ToastProvider';
+import { useIsNarrowWindow } from '@/hooks/map/useIsNarrowWindow';
 import { useLocationPermission } from '@/hooks/position/useLocationPermission';
 import { usePosition } from '@/hooks/position/usePosition';
 import type { PositionState } from '@/utils/position/types';
@@ -28,6 +29,7 @@ export function LocationNotice(): ReactNode {
   const { appLifecycle } = useServices();
   const { requestForegroundPermission } = useLocationPermission();
   const showToast = useShowToast();
+  const settingsKey = useIsNarrowWindow() ? 'locationNotice.settings' : 'common.openSettings';
   const status = usePosition(selectNoticeStatus);
   if (!status) return null;
 
@@ -46,7 +48,7 @@ export function LocationNotice(): ReactNode {
       tone="accent"
       isCompact
       action={{
-        label: t(canPrompt ? 'locationNotice.continue' : 'common.openSettings'),
+        label: t(canPrompt ? 'locationNotice.continue' : settingsKey),
         onPress: handlePress,
       }}
     />

@@ -21,6 +21,7 @@ interface KeySectionProps {
   onSelect(rockUnit: RockUnit): void;
 }
 
+/** Survey maps give one name to units that differ only in lithology, which is then shown too. */
 function KeySection({ title, rockUnits, onSelect }: KeySectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortAgeRange } = useAgeFormatters();
@@ -38,6 +39,11 @@ function KeySection({ title, rockUnits, onSelect }: KeySectionProps): ReactNode 
             <AppText variant="label" isCompact>
               {rockUnit.name}
             </AppText>
+            {rockUnits.some(({ id, name }) => name === rockUnit.name && id !== rockUnit.id) && (
+              <AppText variant="caption" isCompact>
+                {rockUnit.lithology}
+              </AppText>
+            )}
             <AppText variant="caption" color="secondaryText" isCompact>
               {t('geologyMap.keyItem', {
                 period: findRockPeriod(rockUnit).name,

@@ -62,7 +62,7 @@ export function GridReferenceSheet({ fix, onClose }: GridReferenceSheetProps): R
         <AppText variant="caption" color="secondaryText" style={styles.spacedLine}>
           {t('gridReferenceSheet.coordinates')}
         </AppText>
-        <AppText variant="figure" selectable>
+        <AppText variant="figure" selectable isCompact>
           {coordinates}
         </AppText>
         <AppText variant="caption" color="secondaryText" style={styles.spacedLine}>

@@ -14,6 +14,8 @@ export const SCENARIOS: Record<string, Scenario> = {
     await driver.press('Key');
     await driver.press(/^Under your feet/);
     await captureState('rock-sheet', MAIN_SCREEN);
+    await driver.press('Close');
+    await driver.getControl('Close').waitFor({ state: 'hidden' });
     await driver.press('Key');
     await driver.press(/Silurian · \d+–\d+ Ma/);
     await captureState('rock-from-key');

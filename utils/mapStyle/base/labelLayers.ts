@@ -139,7 +139,8 @@ function createLabelLayer(label: LabelStyle, colors: MapColors): LayerSpecificat
     paint: {
       'text-color': colors[label.color],
       'text-halo-color': colors.labelHalo,
-      'text-halo-width': 1.4,
+      // Wide enough to keep a name legible where it crosses the route.
+      'text-halo-width': 2,
     },
   };
 }
