@@ -24,7 +24,7 @@ interface LocalWalkRow {
 const failureReasonSchema = z.enum(FAILURE_REASONS).catch('interrupted');
 const storedManifestSchema = manifestSchema
   .pick({ details: true, credits: true })
-  .extend({ childNames: z.array(z.string()).default([]) });
+  .extend({ childNames: z.array(z.string()) });
 
 function parseInstalledWalk(row: LocalWalkRow): InstalledWalk {
   return {

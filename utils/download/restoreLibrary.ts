@@ -15,7 +15,7 @@ async function listMissingNames(
 ): Promise<string[]> {
   try {
     const presentNames = await fileStore.listDirectory(directory);
-    return [...DATA_FILE_NAMES, ...childNames].filter((name) => !presentNames.includes(name));
+    return childNames.filter((name) => !presentNames.includes(name));
   } catch {
     // A read error proves nothing, and a walker without signal could not download the walk again.
     return [];
