@@ -16,7 +16,9 @@ export function ScaleBar({ metresPerPoint }: { metresPerPoint: number }): ReactE
   const { label, labelHalo } = MAP_COLORS[useTheme().scheme];
   const { formatDistance } = useFormatters();
   const distanceM = findScaleDistanceM(metresPerPoint, useSettings().units);
-  const distance = formatDistance(distanceM).text;
+  const { value, unit } = formatDistance(distanceM);
+  // Every distance is a whole number, which reads better without its decimal place.
+  const distance = t('units.quantity', { value: Number(value), unit });
   return (
     <View
       accessible

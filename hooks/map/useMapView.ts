@@ -8,7 +8,7 @@ import { calculateRouteBounds } from '@/utils/mapStyle/framing';
 import type { WalkContent } from '@/utils/walkPackage/packageSchema';
 
 /** Keeps the route, and the flags above its ends, clear of the controls over the map. */
-const OVERVIEW_PADDING = { top: 100, right: 40, bottom: 96, left: 40 };
+const OVERVIEW_PADDING = { top: 120, right: 40, bottom: 96, left: 40 };
 
 type FollowMode = 'never' | 'insideMap' | 'always';
 

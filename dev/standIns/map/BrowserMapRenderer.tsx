@@ -32,7 +32,7 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactElement {
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const controller = useCameraController(props);
 
-  // A new style makes a new map, which opens where the previous one was.
+  // A new style makes a new map, which opens where the previous one was or was moving to.
   const lastCameraRef = useRef(props.initialCamera);
   const openMap = useEffectEvent((container: HTMLElement) =>
     createMap(container, { ...props, initialCamera: lastCameraRef.current }),
@@ -74,7 +74,7 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactElement {
     return () => {
       isRemoved = true;
       disconnect();
-      lastCameraRef.current = { bounds: getViewport(map).bounds };
+      lastCameraRef.current = map.isMoving() ? undefined : { bounds: getViewport(map).bounds };
       shownOverlaysRef.current = [];
       container.dataset.mapIdle = 'false';
       setLoadedMap(null);
