@@ -1,12 +1,6 @@
 import { createInstance } from 'i18next';
 
-import deeptime from '@/locales/en/deeptime.json';
-import downloads from '@/locales/en/downloads.json';
-import lead from '@/locales/en/lead.json';
-import map from '@/locales/en/map.json';
-import trail from '@/locales/en/trail.json';
-
-const en = { ...lead, ...downloads, ...map, ...deeptime, ...trail };
+import en from '@/locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
