@@ -74,7 +74,10 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactElement {
     return () => {
       isRemoved = true;
       disconnect();
-      lastCameraRef.current = map.isMoving() ? undefined : { bounds: getViewport(map).bounds };
+      const { lat, lng: lon } = map.getCenter();
+      lastCameraRef.current = map.isMoving()
+        ? undefined
+        : { center: { lat, lon }, zoom: map.getZoom() };
       shownOverlaysRef.current = [];
       container.dataset.mapIdle = 'false';
       setLoadedMap(null);
