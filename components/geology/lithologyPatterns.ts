@@ -37,9 +37,10 @@ export const LITHOLOGY_PATTERNS = {
 
 export type LithologyClass = keyof typeof LITHOLOGY_PATTERNS;
 
+/** The lookaheads skip adjectives: a muddy limestone is a limestone. */
 const KEYWORDS: [LithologyClass, RegExp][] = [
-  ['sandstone', /sand|grit|quartzite/i],
-  ['mudstone', /mud|shale|silt|clay|marl/i],
+  ['sandstone', /sand(?!y)|grit(?!ty)|quartzite/i],
+  ['mudstone', /mud(?!dy)|shale(?!y)|silt(?!y)|clay(?!ey)|marl(?!y)/i],
   ['limestone', /limestone|oolit|chalk|dolomit/i],
   ['conglomerate', /conglomerate|breccia|gravel/i],
   ['volcanic', /lava|basalt|tuff|rhyolite|andesite|extrusive/i],
