@@ -32,6 +32,7 @@ export async function writePictures(
       onProgress(completedCount, jobs.length);
     }
   };
-  // The extra worker draws the next SVG on the main thread while every core is rasterising.
-  await Promise.all(Array.from({ length: availableParallelism() + 1 }, runWorker));
+  // One core is left to Metro, whose first compilation runs at the same time and takes longer.
+  const workerCount = Math.max(1, availableParallelism() - 1);
+  await Promise.all(Array.from({ length: workerCount }, runWorker));
 }
