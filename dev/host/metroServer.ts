@@ -4,6 +4,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 const PREVIEW_DIRECTORY = join(__dirname, '..');
 const POLL_INTERVAL_MS = 250;
+/** Babel allocates so fast that, at Node's default size, garbage collection slows the first build. */
+const YOUNG_HEAP_FLAG = '--max-semi-space-size=128';
 
 export interface MetroServer {
   url: string;
@@ -40,7 +42,7 @@ export function startMetroServer(port: number, catalogueUrl: string): MetroServe
   ];
   const metroProcess = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), ...expoArguments],
+    [YOUNG_HEAP_FLAG, require.resolve('expo/bin/cli'), ...expoArguments],
     {
       stdio: ['ignore', 'inherit', 'inherit'],
       env: {

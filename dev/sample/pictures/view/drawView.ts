@@ -12,9 +12,11 @@ import { createVergeSprites } from './verges';
 import { createWaterSprites, drawWaters } from './water';
 import { drawCanopy, drawDappledLight, drawWoodBackdrop } from './woodland';
 
-const HEIGHT_PX = 1000;
+/** Twice a phone's width in points. Rasterising the views is most of the generator's time. */
+const VIEW_SIZE_PX = 800;
+const COVER_WIDTH_PX = 1600;
 
-function drawScene(scene: ViewScene, aspectRatio: number): string {
+function drawScene(scene: ViewScene, aspectRatio: number, widthPx: number): string {
   const width = VIEW_HEIGHT * aspectRatio;
   const context = createViewContext(scene, width / 2);
   const layout = createRouteLayout(context);
@@ -26,7 +28,7 @@ function drawScene(scene: ViewScene, aspectRatio: number): string {
     ...scene.features.flatMap((feature) => createFeatureSprites(context, layout, feature)),
   ].sort((first, second) => first.baseY - second.baseY);
 
-  return createDocument([-width / 2, 0, width, VIEW_HEIGHT], HEIGHT_PX * aspectRatio, [
+  return createDocument([-width / 2, 0, width, VIEW_HEIGHT], widthPx, [
     isWood ? drawWoodBackdrop(context) : [drawSky(context), drawSkyline(context)],
     drawGround(context),
     drawRoute(context, layout),
@@ -39,12 +41,12 @@ function drawScene(scene: ViewScene, aspectRatio: number): string {
   ]);
 }
 
-/** Draws the view along the route as a 1000 x 1000 SVG document. */
+/** Draws the view along the route as a square SVG document. */
 export function drawView(scene: ViewScene): string {
-  return drawScene(scene, 1);
+  return drawScene(scene, 1, VIEW_SIZE_PX);
 }
 
 /** Draws the view along the route as a 1600 x 1000 SVG document. */
 export function drawCover(scene: ViewScene): string {
-  return drawScene(scene, 1.6);
+  return drawScene(scene, 1.6, COVER_WIDTH_PX);
 }
