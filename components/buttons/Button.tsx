@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
-import type { ThemeColors } from '@/constants/colors/types';
+import type { ColorTokens } from '@/constants/colors/types';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 
@@ -14,7 +14,7 @@ const VARIANT_TOKENS = {
   secondary: { content: 'text', fill: 'surface' },
   destructive: { content: 'onDanger', fill: 'danger' },
   plain: { content: 'accent', fill: null },
-} satisfies Record<string, { content: keyof ThemeColors; fill: keyof ThemeColors | null }>;
+} satisfies Record<string, { content: keyof ColorTokens; fill: keyof ColorTokens | null }>;
 
 interface ButtonProps {
   label: string;

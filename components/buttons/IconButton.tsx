@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icons/Icon';
-import type { ThemeColors } from '@/constants/colors/types';
+import type { ColorTokens } from '@/constants/colors/types';
 import { MIN_TARGET_SIZE, RADIUS } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 
@@ -15,7 +15,7 @@ interface IconButtonProps {
   onPress(): void;
   /** `floating` is for use over a map or picture. */
   variant?: 'surface' | 'floating' | 'plain';
-  color?: keyof ThemeColors;
+  color?: keyof ColorTokens;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BackButton } from '@/components/buttons/BackButton';
+import { GoBackButton } from '@/components/buttons/GoBackButton';
 import { TimescaleButton } from '@/components/buttons/TimescaleButton';
 import { AppText } from '@/components/text/AppText';
 import { SPACING } from '@/constants/layout';
@@ -15,7 +15,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle }: ScreenHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <BackButton />
+      <GoBackButton />
       <View style={styles.text}>
         <AppText variant="heading" role="heading" numberOfLines={1} isCompact>
           {title}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from '@/components/buttons/BackButton';
+import { GoBackButton } from '@/components/buttons/GoBackButton';
 import { IconButton } from '@/components/buttons/IconButton';
 import { TimescaleButton } from '@/components/buttons/TimescaleButton';
 import { MAP_COLORS } from '@/constants/colors/mapColors';
@@ -83,7 +83,7 @@ export function TrailMap({
             style={styles.header}
           >
             <View style={styles.topRow}>
-              <BackButton variant="floating" />
+              <GoBackButton variant="floating" />
               {title}
               <IconButton
                 icon="layers-outline"

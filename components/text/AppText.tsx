@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import type { ThemeColors } from '@/constants/colors/types';
+import type { ColorTokens } from '@/constants/colors/types';
 import {
   MAX_COMPACT_FONT_SCALE,
   MAX_FONT_SCALE,
@@ -12,7 +12,7 @@ import { useTheme } from '@/context/theme/ThemeProvider';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
-  color?: keyof ThemeColors;
+  color?: keyof ColorTokens;
   /** Limits font scaling, for text that shares a fixed area with a map or picture. */
   isCompact?: boolean;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ThemeColors } from '@/constants/colors/types';
+import type { ColorTokens } from '@/constants/colors/types';
 
 import { AppText } from './AppText';
 
@@ -9,7 +9,7 @@ interface FigureProps {
   value: string;
   unit?: string;
   label: string;
-  color?: keyof ThemeColors;
+  color?: keyof ColorTokens;
   isCompact?: boolean;
 }
 

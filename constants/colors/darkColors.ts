@@ -1,6 +1,6 @@
-import type { ThemeColors } from './types';
+import type { ColorTokens } from './types';
 
-export const DARK_COLORS: ThemeColors = {
+export const DARK_COLORS: ColorTokens = {
   background: '#131211',
   surface: '#211f1c',
   floating: '#131211',

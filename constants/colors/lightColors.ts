@@ -1,6 +1,6 @@
-import type { ThemeColors } from './types';
+import type { ColorTokens } from './types';
 
-export const LIGHT_COLORS: ThemeColors = {
+export const LIGHT_COLORS: ColorTokens = {
   background: '#ffffff',
   surface: '#f5f2ed',
   floating: '#ffffff',

@@ -4,7 +4,7 @@ import { DARK_COLORS } from './darkColors';
 import { LIGHT_COLORS } from './lightColors';
 import type { ColorScheme } from './types';
 
-export interface MapColors {
+export interface MapColorTokens {
   land: string;
   landCover: Record<TileClass<'land'>, string>;
   woodEdge: string;
@@ -42,7 +42,7 @@ export interface MapColors {
   statusBarScrim: [string, string];
 }
 
-const LIGHT_MAP_COLORS: MapColors = {
+const LIGHT_MAP_COLORS: MapColorTokens = {
   land: '#f3f1e4',
   landCover: {
     wood: '#cfe2b8',
@@ -87,7 +87,7 @@ const LIGHT_MAP_COLORS: MapColors = {
   statusBarScrim: ['rgba(250, 249, 241, 0.9)', 'rgba(250, 249, 241, 0)'],
 };
 
-const DARK_MAP_COLORS: MapColors = {
+const DARK_MAP_COLORS: MapColorTokens = {
   land: '#1f231f',
   landCover: {
     wood: '#24352a',
@@ -132,7 +132,7 @@ const DARK_MAP_COLORS: MapColors = {
   statusBarScrim: ['rgba(19, 18, 17, 0.9)', 'rgba(19, 18, 17, 0)'],
 };
 
-export const MAP_COLORS: Record<ColorScheme, MapColors> = {
+export const MAP_COLORS: Record<ColorScheme, MapColorTokens> = {
   light: LIGHT_MAP_COLORS,
   dark: DARK_MAP_COLORS,
 };

@@ -1,6 +1,6 @@
 export type ColorScheme = 'light' | 'dark';
 
-export interface ThemeColors {
+export interface ColorTokens {
   background: string;
   /** Cards and controls that sit on the background. */
   surface: string;

@@ -3,16 +3,16 @@ import { useColorScheme } from 'react-native';
 
 import { DARK_COLORS } from '@/constants/colors/darkColors';
 import { LIGHT_COLORS } from '@/constants/colors/lightColors';
-import type { ColorScheme, ThemeColors } from '@/constants/colors/types';
+import type { ColorScheme, ColorTokens } from '@/constants/colors/types';
 
 export interface Theme {
   scheme: ColorScheme;
-  colors: ThemeColors;
+  colors: ColorTokens;
   /** The `boxShadow` of anything that floats. */
   floatingShadow: string;
 }
 
-function createTheme(scheme: ColorScheme, colors: ThemeColors): Theme {
+function createTheme(scheme: ColorScheme, colors: ColorTokens): Theme {
   return { scheme, colors, floatingShadow: `0 2px 10px ${colors.shadow}` };
 }
 

@@ -9,12 +9,12 @@ const STORAGE_KEY = 'settings';
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
 /** Each field falls back to its default on its own, so one damaged value loses no other. */
 const settingsSchema = z.object({
   units: z.enum(UNIT_SYSTEMS).catch('metric'),
-  theme: z.enum(THEME_PREFERENCES).catch('system'),
+  theme: z.enum(THEME_CHOICES).catch('system'),
   isWifiOnly: z.boolean().catch(false),
   isOffRouteAlertEnabled: z.boolean().catch(true),
   isRockAlertEnabled: z.boolean().catch(true),

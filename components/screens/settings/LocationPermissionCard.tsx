@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { ListRow } from '@/components/listItems/ListRow';
-import type { ThemeColors } from '@/constants/colors/types';
+import type { ColorTokens } from '@/constants/colors/types';
 import { useServices } from '@/context/services/ServicesContext';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import { useLocationPermission } from '@/hooks/position/useLocationPermission';
@@ -20,7 +20,7 @@ const ACCESS_ICONS = {
   approximate: { name: 'map-marker-radius-outline', color: 'accent' },
   foreground: { name: 'map-marker-check-outline', color: 'success' },
   background: { name: 'map-marker-check-outline', color: 'success' },
-} satisfies Record<string, { name: IconName; color: keyof ThemeColors }>;
+} satisfies Record<string, { name: IconName; color: keyof ColorTokens }>;
 
 function getAccessLevel(access: LocationAccess): keyof typeof ACCESS_ICONS {
   if (!access.areServicesEnabled) return 'servicesOff';

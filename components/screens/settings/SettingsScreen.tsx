@@ -15,7 +15,7 @@ import { AppText } from '@/components/text/AppText';
 import { SPACING, TAB_CONTENT_BOTTOM_PADDING } from '@/constants/layout';
 import { useSettings, useUpdateSettings } from '@/context/settings/SettingsProvider';
 import { useShowToast } from '@/context/toast/ToastProvider';
-import { THEME_PREFERENCES, UNIT_SYSTEMS, type Settings } from '@/utils/settings/settings';
+import { THEME_CHOICES, UNIT_SYSTEMS, type Settings } from '@/utils/settings/settings';
 
 import { LocationPermissionCard } from './LocationPermissionCard';
 import { SettingsCard } from './SettingsCard';
@@ -67,7 +67,7 @@ export function SettingsScreen(): ReactElement {
 
         <Section title={t('settings.theme.title')}>
           <View role="radiogroup" style={styles.chips}>
-            {THEME_PREFERENCES.map((theme) => (
+            {THEME_CHOICES.map((theme) => (
               <ChoiceChip
                 key={theme}
                 icon={THEME_ICONS[theme]}

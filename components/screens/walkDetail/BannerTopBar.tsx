@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from '@/components/buttons/BackButton';
+import { GoBackButton } from '@/components/buttons/GoBackButton';
 import { TimescaleButton } from '@/components/buttons/TimescaleButton';
 import { AppText } from '@/components/text/AppText';
 import { SPACING, TIMESCALE_BUTTON_SIZE } from '@/constants/layout';
@@ -63,7 +63,7 @@ export function BannerTopBar({ title, scrollOffset, cardTop }: BannerTopBarProps
           backgroundStyle,
         ]}
       />
-      <BackButton variant="floating" />
+      <GoBackButton variant="floating" />
       <Animated.View aria-hidden style={[styles.title, titleStyle]}>
         <AppText variant="heading" numberOfLines={1} isCompact>
           {title}

@@ -1,6 +1,6 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 
-import { MAP_COLORS, type MapColors } from '@/constants/colors/mapColors';
+import { MAP_COLORS, type MapColorTokens } from '@/constants/colors/mapColors';
 import type { ColorScheme } from '@/constants/colors/types';
 import { GLYPH_TEMPLATE } from '@/utils/walkPackage/packageLayout';
 import type { Manifest } from '@/utils/walkPackage/packageSchema';
@@ -29,7 +29,7 @@ interface BaseStyleOptions {
 }
 
 /** All layers, from the bottom up. */
-function createLayers(colors: MapColors, variant: MapVariant): LayerSpecification[] {
+function createLayers(colors: MapColorTokens, variant: MapVariant): LayerSpecification[] {
   const isDetailed = variant === 'walking';
   return [
     { id: 'background', type: 'background', paint: { 'background-color': colors.land } },

@@ -3,7 +3,7 @@ import type {
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
-import type { MapColors } from '@/constants/colors/mapColors';
+import type { MapColorTokens } from '@/constants/colors/mapColors';
 import { FONT_STACKS } from '@/utils/walkPackage/packageLayout';
 
 import { interpolateByZoom } from '../expressions';
@@ -13,7 +13,7 @@ interface LabelStyle {
   id: string;
   features: ReturnType<typeof selectTileFeatures>;
   minZoom: number;
-  color: Extract<keyof MapColors, 'label' | `${string}Label`>;
+  color: Extract<keyof MapColorTokens, 'label' | `${string}Label`>;
   font?: keyof typeof FONT_STACKS;
   layout: SymbolLayerSpecification['layout'];
 }
@@ -123,7 +123,7 @@ const NAME_LABELS: LabelStyle[] = [
   },
 ];
 
-function createLabelLayer(label: LabelStyle, colors: MapColors): LayerSpecification {
+function createLabelLayer(label: LabelStyle, colors: MapColorTokens): LayerSpecification {
   return {
     id: label.id,
     type: 'symbol',
@@ -145,11 +145,11 @@ function createLabelLayer(label: LabelStyle, colors: MapColors): LayerSpecificat
   };
 }
 
-export function createContourLabelLayer(colors: MapColors): LayerSpecification {
+export function createContourLabelLayer(colors: MapColorTokens): LayerSpecification {
   return createLabelLayer(CONTOUR_LABEL, colors);
 }
 
-export function createNameLabelLayers(colors: MapColors): LayerSpecification[] {
+export function createNameLabelLayers(colors: MapColorTokens): LayerSpecification[] {
   return [
     {
       id: 'peak',

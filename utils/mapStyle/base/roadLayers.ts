@@ -1,6 +1,6 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 
-import type { MapColors } from '@/constants/colors/mapColors';
+import type { MapColorTokens } from '@/constants/colors/mapColors';
 import type { TileClass } from '@/utils/walkPackage/tileSchema';
 
 import { interpolateByZoom, ROUND_LINE, type ZoomStop } from '../expressions';
@@ -41,7 +41,7 @@ function addCasingWidth(road: RoadStyle): RoadStyle {
   return { ...road, widths };
 }
 
-export function createBuildingLayer(colors: MapColors): LayerSpecification {
+export function createBuildingLayer(colors: MapColorTokens): LayerSpecification {
   return {
     id: 'building',
     type: 'fill',
@@ -51,7 +51,7 @@ export function createBuildingLayer(colors: MapColors): LayerSpecification {
   };
 }
 
-export function createPathLayers(colors: MapColors): LayerSpecification[] {
+export function createPathLayers(colors: MapColorTokens): LayerSpecification[] {
   return [
     {
       id: 'track',
@@ -83,7 +83,7 @@ export function createPathLayers(colors: MapColors): LayerSpecification[] {
 }
 
 /** All casings lie below all fills, so that junctions are open. */
-export function createRoadLayers(colors: MapColors): LayerSpecification[] {
+export function createRoadLayers(colors: MapColorTokens): LayerSpecification[] {
   return [
     ...ROAD_STYLES.map((road) =>
       createRoadLayer(`road-${road.roadClass}-casing`, addCasingWidth(road), colors.roadCasing),

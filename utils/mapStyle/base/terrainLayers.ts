@@ -1,6 +1,6 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 
-import type { MapColors } from '@/constants/colors/mapColors';
+import type { MapColorTokens } from '@/constants/colors/mapColors';
 import { TILE_CLASSES } from '@/utils/walkPackage/tileSchema';
 
 import { interpolateByZoom, ROUND_LINE } from '../expressions';
@@ -12,7 +12,7 @@ const LAND_COVER_ORDER = [
   'wood',
 ] as const;
 
-export function createLandCoverLayers(colors: MapColors): LayerSpecification[] {
+export function createLandCoverLayers(colors: MapColorTokens): LayerSpecification[] {
   return [
     ...LAND_COVER_ORDER.map((landClass): LayerSpecification => ({
       id: `land-${landClass}`,
@@ -30,7 +30,7 @@ export function createLandCoverLayers(colors: MapColors): LayerSpecification[] {
   ];
 }
 
-export function createHillshadeLayer(colors: MapColors): LayerSpecification {
+export function createHillshadeLayer(colors: MapColorTokens): LayerSpecification {
   return {
     id: 'hillshade',
     type: 'hillshade',
@@ -45,7 +45,7 @@ export function createHillshadeLayer(colors: MapColors): LayerSpecification {
   };
 }
 
-export function createContourLayers(colors: MapColors): LayerSpecification[] {
+export function createContourLayers(colors: MapColorTokens): LayerSpecification[] {
   return [
     {
       id: 'contour',
@@ -74,7 +74,7 @@ export function createContourLayers(colors: MapColors): LayerSpecification[] {
   ];
 }
 
-export function createWaterLayers(colors: MapColors): LayerSpecification[] {
+export function createWaterLayers(colors: MapColorTokens): LayerSpecification[] {
   return [
     {
       id: 'stream',
@@ -106,7 +106,7 @@ export function createWaterLayers(colors: MapColors): LayerSpecification[] {
   ];
 }
 
-export function createBarrierLayers(colors: MapColors): LayerSpecification[] {
+export function createBarrierLayers(colors: MapColorTokens): LayerSpecification[] {
   return [
     {
       id: 'hedge',

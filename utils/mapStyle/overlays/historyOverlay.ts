@@ -1,6 +1,6 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
-import { MAP_COLORS, type MapColors } from '@/constants/colors/mapColors';
+import { MAP_COLORS, type MapColorTokens } from '@/constants/colors/mapColors';
 import type { ColorScheme } from '@/constants/colors/types';
 import type { MapOverlay, OverlayLayer } from '@/services/MapRenderer';
 import {
@@ -42,7 +42,7 @@ const STROKES: Record<HistoryKind, Stroke[]> = {
 
 function createKindLayers(
   kind: HistoryKind,
-  colors: MapColors,
+  colors: MapColorTokens,
   hiddenCategories: MarkerCategory[],
 ): OverlayLayer[] {
   const visibility = getVisibility(kind, hiddenCategories);

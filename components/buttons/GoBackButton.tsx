@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './IconButton';
 
-export function BackButton({
+export function GoBackButton({
   variant,
 }: Pick<ComponentProps<typeof IconButton>, 'variant'>): ReactElement {
   const { t } = useTranslation();
