@@ -1,4 +1,5 @@
 import { spawn, type ChildProcess } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
@@ -37,6 +38,9 @@ export function startMetroServer(port: number, catalogueUrl: string): MetroServe
     PREVIEW_DIRECTORY,
     '--web',
     '--localhost',
+    // On two cores Metro's default is one worker, which makes the first build the longest step.
+    '--max-workers',
+    String(availableParallelism()),
     '--port',
     String(port),
   ];

@@ -1,7 +1,7 @@
 /**
  * Input data of the sample pictures. Each drawing function returns an SVG document:
  *
- * - `view/drawView.ts`: `drawView(scene)`, 1000 x 1000, and `drawCover(scene)`, 1600 x 1000
+ * - `view/drawView.ts`: `drawView(scene)`, 800 x 800, and `drawCover(scene)`, 1600 x 1000
  * - `ancient/drawAncientScene.ts`: `drawAncientScene(environment, seed)`, 1280 x 720
  * - `section/drawCrossSection.ts`: `drawCrossSection(section)`, 1400 wide
  * - `organisms/drawOverlay.ts`: `drawOverlay(organism)`, transparent, 1000 wide

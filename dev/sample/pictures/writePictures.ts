@@ -32,7 +32,7 @@ export async function writePictures(
       onProgress(completedCount, jobs.length);
     }
   };
-  // One core is left to Metro, whose first compilation runs at the same time and takes longer.
+  // One core is left to Metro, whose first compilation runs at the same time.
   const workerCount = Math.max(1, availableParallelism() - 1);
   await Promise.all(Array.from({ length: workerCount }, runWorker));
 }
