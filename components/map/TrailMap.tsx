@@ -8,7 +8,7 @@ import { GoBackButton } from '@/components/buttons/GoBackButton';
 import { IconButton } from '@/components/buttons/IconButton';
 import { TimescaleButton } from '@/components/buttons/TimescaleButton';
 import { MAP_COLORS } from '@/constants/colors/mapColors';
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
+import { MIN_TARGET_SIZE, SPACING, TIMESCALE_BUTTON_SIZE } from '@/constants/layout';
 import { useTheme } from '@/context/theme/ThemeProvider';
 import type { MarkerLayers } from '@/hooks/map/useMarkerLayers';
 import { calculateMetresPerPoint } from '@/utils/mapStyle/scaleBar';
@@ -20,6 +20,12 @@ import { MarkerCard } from './markers/MarkerCard';
 import { GpsStatusChip } from './position/GpsStatusChip';
 import { OffRouteBanner } from './position/OffRouteBanner';
 import { ScaleBar } from './ScaleBar';
+
+/**
+ * With less height than this below the banners, the scale bar and timescale button give way. The
+ * route panel and the rock sheet also open the timescale.
+ */
+const STACKED_BUTTONS_HEIGHT = MIN_TARGET_SIZE + SPACING.md + TIMESCALE_BUTTON_SIZE;
 
 interface TrailMapProps extends Omit<FollowingMapProps, 'topInset' | 'onViewportChange'> {
   markerLayers: MarkerLayers;
@@ -50,6 +56,7 @@ export function TrailMap({
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(MIN_TARGET_SIZE);
   const [metresPerPoint, setMetresPerPoint] = useState<number | null>(null);
+  const [isCramped, setIsCramped] = useState(false);
   const paddingTop = insets.top + SPACING.sm;
   const canRecentre = view.canFollow && !view.isFollowing;
   const overviewKey = view.isOverviewOfStage ? 'mapControls.showStage' : 'mapControls.showRoute';
@@ -96,8 +103,13 @@ export function TrailMap({
             <GpsStatusChip />
             {prompt}
           </View>
-          <View style={styles.bottomRow}>
-            {metresPerPoint !== null && <ScaleBar metresPerPoint={metresPerPoint} />}
+          <View
+            onLayout={({ nativeEvent }) =>
+              setIsCramped(nativeEvent.layout.height < STACKED_BUTTONS_HEIGHT)
+            }
+            style={styles.bottomRow}
+          >
+            {metresPerPoint !== null && !isCramped && <ScaleBar metresPerPoint={metresPerPoint} />}
             <View style={styles.leftColumn}>{control}</View>
             <View style={styles.rightColumn}>
               <IconButton
@@ -107,7 +119,7 @@ export function TrailMap({
                 color={canRecentre ? 'walker' : 'text'}
                 onPress={canRecentre ? view.followWalker : view.showOverview}
               />
-              <TimescaleButton />
+              {!isCramped && <TimescaleButton />}
             </View>
           </View>
         </View>

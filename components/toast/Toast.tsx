@@ -29,11 +29,11 @@ export function Toast({ icon, message, detail }: ToastContent): ReactElement {
       <View style={[styles.pill, { backgroundColor: colors.inverse, boxShadow: floatingShadow }]}>
         <Icon name={icon} size={22} color={colors.onInverse} />
         <View style={styles.text}>
-          <AppText variant="label" color="onInverse">
+          <AppText variant="label" color="onInverse" isCompact>
             {message}
           </AppText>
           {detail !== undefined && (
-            <AppText variant="caption" color="onInverse">
+            <AppText variant="caption" color="onInverse" isCompact>
               {detail}
             </AppText>
           )}

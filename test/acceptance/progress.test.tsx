@@ -9,6 +9,7 @@ import {
   launchOnRouteMap,
   launchWithWalk,
   press,
+  setDeviceState,
 } from '@/test/support/appDriver';
 import { createStagedTestWalk, emitRepeatedFix } from '@/test/support/mapDriver';
 import { createTestPhone } from '@/test/support/testPhone';
@@ -112,6 +113,15 @@ describe('off-route alert', () => {
     await leaveRoute(phone, 10);
 
     expect(countVibrations(phone, 'warning')).toBe(1);
+  });
+
+  it('gives no way back while location is switched off', async () => {
+    const phone = await launchOnRouteMap();
+    await leaveRoute(phone);
+
+    await setDeviceState(phone, { areServicesEnabled: false });
+
+    expect(screen.queryByText(OFF_ROUTE_TITLE)).toBeNull();
   });
 
   it('clears within 30 m of the route', async () => {

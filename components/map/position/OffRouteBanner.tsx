@@ -7,15 +7,19 @@ import { useTheme } from '@/context/theme/ThemeProvider';
 import { usePositionFormatters } from '@/hooks/map/usePositionFormatters';
 import { usePosition } from '@/hooks/position/usePosition';
 
-/** Outside the walk's map, the title gives the direction to the start instead. */
+/**
+ * Outside the walk's map, the title gives the direction to the start instead. While location is
+ * off or approximate the way back cannot be updated, and the panel's notice takes its place.
+ */
 export function OffRouteBanner(): ReactNode {
   const { t } = useTranslation();
   const { floatingShadow } = useTheme();
   const { isOffRouteAlertEnabled } = useSettings();
   const { formatDirection } = usePositionFormatters();
-  const wayBack = usePosition(({ walkPosition }) =>
-    walkPosition?.isInsideMap ? walkPosition.offRoute : null,
-  );
+  const wayBack = usePosition(({ status, walkPosition }) => {
+    const isLocationUnusable = status === 'servicesOff' || status === 'approximate';
+    return walkPosition?.isInsideMap && !isLocationUnusable ? walkPosition.offRoute : null;
+  });
   if (!wayBack || !isOffRouteAlertEnabled) return null;
 
   return (
