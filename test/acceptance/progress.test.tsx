@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getMapProps } from '@/test/fakes/FakeMapRenderer';
 import { getTestPosition } from '@/test/fixtures/testWalk';
 import {
+  advanceTime,
   downloadWalk,
   emitFix,
   launchApp,
@@ -16,6 +17,7 @@ import { createTestPhone } from '@/test/support/testPhone';
 import { DEFAULT_SETTINGS, saveSettings } from '@/utils/settings/settings';
 
 const OFF_ROUTE_TITLE = 'You’re off the route';
+const ACCESS_POLL_INTERVAL_MS = 3000;
 
 async function launchWithSettings(settings) {
   const phone = await createTestPhone();
@@ -120,6 +122,7 @@ describe('off-route alert', () => {
     await leaveRoute(phone);
 
     await setDeviceState(phone, { areServicesEnabled: false });
+    await advanceTime(ACCESS_POLL_INTERVAL_MS);
 
     expect(screen.queryByText(OFF_ROUTE_TITLE)).toBeNull();
   });
