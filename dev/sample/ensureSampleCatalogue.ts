@@ -9,6 +9,7 @@ const GENERATOR_DIRECTORIES = [
   'dev/sample',
   'publisher',
   'constants/timescale',
+  'utils/color',
   'utils/geodesy',
   'utils/geology',
   'utils/route',

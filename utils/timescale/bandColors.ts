@@ -1,6 +1,6 @@
 import { LIGHT_COLORS } from '@/constants/colors/lightColors';
 import { calculateContrastRatio, getReadableTextColor } from '@/utils/color/contrast';
-import { interpolate } from '@/utils/geodesy/interpolate';
+import { mixColors } from '@/utils/color/mixColors';
 
 /** Above the usual 4.5, because a band's small text is read in sunlight. */
 const MIN_BAND_CONTRAST = 6;
@@ -12,18 +12,6 @@ export interface BandColors {
   /** The alternate beds of the band's texture. */
   bedding: string;
   text: string;
-}
-
-function mixColors(startHex: string, endHex: string, fraction: number): string {
-  const channels = [1, 3, 5].map((offset) => {
-    const [start, end] = [startHex, endHex].map((hex) =>
-      parseInt(hex.slice(offset, offset + 2), 16),
-    );
-    return Math.round(interpolate(start, end, fraction))
-      .toString(16)
-      .padStart(2, '0');
-  });
-  return `#${channels.join('')}`;
 }
 
 /** An interval's colour, shaded away from its text colour as far as `MIN_BAND_CONTRAST` needs. */

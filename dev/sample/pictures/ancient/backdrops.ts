@@ -1,8 +1,9 @@
+import { mixColors } from '@/utils/color/mixColors';
 import { interpolate } from '@/utils/geodesy/interpolate';
 
 import type { Random } from '../../random';
 import { drawCumulus } from '../svg/clouds';
-import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import { darkenColor, lightenColor } from '../svg/color';
 import {
   fillCircles,
   fillGlow,

@@ -1,6 +1,8 @@
+import { mixColors } from '@/utils/color/mixColors';
+
 import type { Random } from '../../random';
 import { drawCumulus } from '../svg/clouds';
-import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import { darkenColor, lightenColor } from '../svg/color';
 import {
   fillCircles,
   fillGradient,

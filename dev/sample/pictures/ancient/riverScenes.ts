@@ -1,8 +1,9 @@
+import { mixColors } from '@/utils/color/mixColors';
+
 import type { Random } from '../../random';
 import { drawMeganeura, drawSeaScorpion } from '../organisms/arthropods';
 import { drawCephalaspis } from '../organisms/swimmers';
 import { drawMammoth, drawRhynchosaur } from '../organisms/tetrapods';
-import { mixColors } from '../svg/color';
 import { fillCircles, fillGradient, type Markup } from '../svg/elements';
 import { type Circle, createArray } from '../svg/geometry';
 import {

@@ -1,7 +1,8 @@
+import { mixColors } from '@/utils/color/mixColors';
+
 /** Structures across the route, in centimetres, centred on it. */
 import { interpolate } from '@/utils/geodesy/interpolate';
 
-import { mixColors } from '../svg/color';
 import { fillPath, type Markup, mirrorMarkup, strokePath } from '../svg/elements';
 import { createArray, type Point, sampleRange } from '../svg/geometry';
 import { traceCurve, traceLine, tracePolygon } from '../svg/pathData';

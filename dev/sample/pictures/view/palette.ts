@@ -1,4 +1,5 @@
-import { mixColors } from '../svg/color';
+import { mixColors } from '@/utils/color/mixColors';
+
 import type { Light, Season, Setting, ViewScene } from '../types';
 
 interface LightColors {

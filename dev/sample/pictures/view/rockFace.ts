@@ -1,5 +1,7 @@
+import { mixColors } from '@/utils/color/mixColors';
+
 import type { Random } from '../../random';
-import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import { darkenColor, lightenColor } from '../svg/color';
 import { clipMarkup, fillPath, type Markup, placeMarkup, strokePath } from '../svg/elements';
 import { createArray, type Point, sampleRange } from '../svg/geometry';
 import { formatPoint, traceLine, tracePolygon } from '../svg/pathData';

@@ -1,5 +1,7 @@
+import { mixColors } from '@/utils/color/mixColors';
+
 /** The trees, shrubs, animals and houses that characterise each setting. */
-import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import { darkenColor, lightenColor } from '../svg/color';
 import { fillCircles, fillPath, type Markup, placeMarkup, strokePath } from '../svg/elements';
 import { drawFronds } from '../svg/fronds';
 import { type Point, sampleRange } from '../svg/geometry';

@@ -1,6 +1,7 @@
+import { mixColors } from '@/utils/color/mixColors';
 import { interpolate } from '@/utils/geodesy/interpolate';
 
-import { addAlpha, darkenColor, lightenColor, mixColors } from '../svg/color';
+import { addAlpha, darkenColor, lightenColor } from '../svg/color';
 import { fillCircles, fillGradient, fillPath, type Markup, strokePath } from '../svg/elements';
 import {
   type Circle,

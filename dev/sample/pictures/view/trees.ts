@@ -1,5 +1,7 @@
+import { mixColors } from '@/utils/color/mixColors';
+
 /** Trees and shrubs, with the base at the origin. A tree is about 400 units tall. */
-import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import { darkenColor, lightenColor } from '../svg/color';
 import { fillCircles, fillPath, type Markup, strokePath } from '../svg/elements';
 import { createArray, type Point, sampleRange } from '../svg/geometry';
 import { clusterCircles, traceScallops } from '../svg/scatter';

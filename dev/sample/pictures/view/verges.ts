@@ -1,5 +1,7 @@
+import { mixColors } from '@/utils/color/mixColors';
+
 /** Fences, hedges and tall plants beside the route, which vary the foreground between views. */
-import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import { darkenColor, lightenColor } from '../svg/color';
 import { fillCircles, fillPath, type Markup, strokePath } from '../svg/elements';
 import { type Circle, createArray, offsetPoint, type Point, sampleRange } from '../svg/geometry';
 import { traceLeaf, traceLine } from '../svg/pathData';

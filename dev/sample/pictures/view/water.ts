@@ -1,6 +1,7 @@
+import { mixColors } from '@/utils/color/mixColors';
 import { interpolate } from '@/utils/geodesy/interpolate';
 
-import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import { darkenColor, lightenColor } from '../svg/color';
 import {
   fillCircles,
   fillGradient,

@@ -1,7 +1,9 @@
+import { mixColors } from '@/utils/color/mixColors';
+
 /** The interior of a wood, which replaces the sky and the skyline. */
 import { interpolate } from '@/utils/geodesy/interpolate';
 
-import { darkenColor, lightenColor, mixColors } from '../svg/color';
+import { darkenColor, lightenColor } from '../svg/color';
 import { fillCircles, fillGradient, fillPath, type Markup, strokePath } from '../svg/elements';
 import { type Circle, createArray, type Point, sampleRange } from '../svg/geometry';
 import { traceLeaf, tracePolygon } from '../svg/pathData';
